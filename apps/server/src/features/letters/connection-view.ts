@@ -1,0 +1,121 @@
+import { Refusal, type Connection, type ConnectionAction } from '@penpal/contract';
+import { sql, type InferResult } from 'kysely';
+import type { Database } from '../../db/connection';
+import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
+import { selectMemberSummary } from '../members/member-summary';
+import { selectWaitEnd } from '../members/request-filter';
+import type { Viewer } from '../members/viewer';
+import {
+  selectLettersOfConnection,
+  selectRestrictionKinds,
+  selectVisibleConnections,
+} from '../members/visibility';
+import { findRestrictionRefusal } from './writing-rules';
+
+const previewLength = 160;
+
+export interface ViewerAtTime {
+  viewerId: string;
+  now: Date;
+}
+
+/** The viewer's connections, with the columns that `toConnection` needs. */
+export function selectConnectionRows(db: Database, parameters: QueryParameters<ViewerAtTime>) {
+  const { viewerId, now } = parameters;
+  const letters = selectLettersOfConnection(db, sql.ref('connection.id'), viewerId, now);
+  const lastLetter = letters
+    .selectAll()
+    .orderBy('letter.createdAt', 'desc')
+    .orderBy('letter.id', 'desc')
+    .limit(sql.lit(1));
+  const unreadCount = letters
+    .select(sql<number>`count(*)::integer`.as('count'))
+    .where(sql.ref<boolean>('letter.isUnread'));
+
+  return selectVisibleConnections(db, viewerId)
+    .innerJoin('members', 'members.id', 'connection.memberId')
+    .leftJoinLateral(lastLetter.as('lastLetter'), (join) => join.onTrue())
+    .select([
+      'connection.id',
+      'connection.state',
+      'connection.isRequester',
+      'connection.createdAt',
+      'connection.acceptedAt',
+      'connection.lastLetterAt',
+      'connection.endedAt',
+      'connection.endReason',
+      'lastLetter.id as lastLetterId',
+      'lastLetter.isMine as isLastLetterMine',
+      'lastLetter.envelopeId as lastEnvelopeId',
+      'lastLetter.arrivesAt as lastLetterArrivesAt',
+      sql<string | null>`left(last_letter.body, ${sql.lit(previewLength)})`.as('preview'),
+      sql<number>`${unreadCount}`.as('unreadCount'),
+      selectMemberSummary(viewerId).as('member'),
+      selectRestrictionKinds(sql.ref('members.id')).as('memberRestrictions'),
+      selectWaitEnd(parameters).as('waitUntil'),
+    ]);
+}
+
+type ConnectionRow = InferResult<ReturnType<typeof selectConnectionRows>>[number];
+
+function listActions(row: ConnectionRow, canWrite: boolean): ConnectionAction[] {
+  const actions: ConnectionAction[] = [];
+  if (row.state === 'pending' && !row.isRequester && canWrite) actions.push('accept');
+  if (row.state === 'pending') actions.push(row.isRequester ? 'withdraw' : 'decline');
+  if (row.state === 'accepted' && canWrite) actions.push('reply');
+
+  const isProfileHidden = row.memberRestrictions.some((kind) => kind !== 'underage_review');
+  if (!row.member.isFormer && !isProfileHidden) actions.push('view_profile');
+  return actions;
+}
+
+function toLastLetter(row: ConnectionRow): Connection['lastLetter'] {
+  if (!row.lastLetterId || !row.lastEnvelopeId || !row.lastLetterArrivesAt) return null;
+  return {
+    id: row.lastLetterId,
+    isMine: row.isLastLetterMine === true,
+    preview: row.preview,
+    envelopeId: row.lastEnvelopeId,
+    arrivesAt: row.lastLetterArrivesAt.toISOString(),
+  };
+}
+
+export function toConnection(row: ConnectionRow, viewer: Viewer): Connection {
+  const writingRefusal = findRestrictionRefusal({
+    viewerRestrictions: viewer.restrictions,
+    memberRestrictions: row.memberRestrictions,
+  });
+  return {
+    id: row.id,
+    state: row.state,
+    isRequester: row.isRequester,
+    member: row.member,
+    createdAt: row.createdAt.toISOString(),
+    acceptedAt: row.acceptedAt?.toISOString() ?? null,
+    lastLetterAt: row.lastLetterAt.toISOString(),
+    endedAt: row.endedAt?.toISOString() ?? null,
+    endReason: row.endReason === 'blocked' ? null : row.endReason,
+    waitUntil: row.waitUntil?.toISOString() ?? null,
+    unreadCount: row.unreadCount,
+    lastLetter: toLastLetter(row),
+    actions: listActions(row, writingRefusal === null),
+    writingRefusal,
+  };
+}
+
+const queryConnection = prepareQuery(
+  (db, parameters: QueryParameters<ViewerAtTime & { connectionId: string }>) =>
+    selectConnectionRows(db, parameters).where('connection.id', '=', parameters.connectionId),
+);
+
+/** Refuses a hidden connection exactly as it refuses one that does not exist. */
+export async function readConnection(
+  db: Database,
+  viewer: Viewer,
+  connectionId: string,
+  now: Date,
+): Promise<Connection> {
+  const [row] = await queryConnection(db, { viewerId: viewer.id, now, connectionId });
+  if (!row) throw new Refusal('not_found');
+  return toConnection(row, viewer);
+}

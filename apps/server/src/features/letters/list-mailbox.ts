@@ -1,0 +1,67 @@
+import type { Input, MailboxSegment } from '@penpal/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Context } from '../../context';
+import { buildPage, decodeCursor, isAfterCursor, pageRowLimit, type Cursor } from '../../db/paging';
+import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
+import type { Viewer } from '../members/viewer';
+import { selectVisibleConnections, selectVisibleLetters } from '../members/visibility';
+import { selectConnectionRows, toConnection, type ViewerAtTime } from './connection-view';
+
+const isIncomingRequest = sql<SqlBool>`connection.state = 'pending' and not connection.is_requester`;
+const isAccepted = sql<SqlBool>`connection.state = 'accepted'`;
+const isOutgoing = sql<SqlBool>`connection.is_requester`;
+// An outgoing request that was never accepted is listed under Sent alone.
+const isPast = sql<SqlBool>`connection.ended_at is not null
+  and (connection.accepted_at is not null or not connection.is_requester)`;
+
+function prepareSegmentQuery(isInSegment: Expression<SqlBool>) {
+  return prepareQuery((db, parameters: QueryParameters<ViewerAtTime & Cursor>) =>
+    selectConnectionRows(db, parameters)
+      .where(isInSegment)
+      .where(isAfterCursor('connection.lastLetterAt', 'connection.id', parameters))
+      .orderBy('connection.lastLetterAt', 'desc')
+      .orderBy('connection.id', 'desc')
+      .limit(pageRowLimit),
+  );
+}
+
+const queriesBySegment = {
+  requests: prepareSegmentQuery(isIncomingRequest),
+  'pen-pals': prepareSegmentQuery(isAccepted),
+  sent: prepareSegmentQuery(isOutgoing),
+  past: prepareSegmentQuery(isPast),
+} satisfies Record<MailboxSegment, unknown>;
+
+export async function listMailbox(context: Context, viewer: Viewer, input: Input<'listMailbox'>) {
+  const rows = await queriesBySegment[input.segment](context.db, {
+    viewerId: viewer.id,
+    now: context.clock.now(),
+    ...decodeCursor(input.cursor),
+  });
+  return buildPage(
+    rows,
+    (row) => row.lastLetterAt,
+    (row) => toConnection(row, viewer),
+  );
+}
+
+const queryBadges = prepareQuery((db, { viewerId, now }: QueryParameters<ViewerAtTime>) => {
+  const requestCount = selectVisibleConnections(db, viewerId)
+    .select(sql`count(*)::integer`.as('count'))
+    .where(isIncomingRequest);
+  return selectVisibleLetters(db, viewerId, now)
+    .select([
+      sql<number>`${requestCount}`.as('requestCount'),
+      sql<number>`count(*) filter (where ${isAccepted})::integer`.as('penPalUnreadCount'),
+      sql<number>`count(*) filter (
+        where connection.ended_at is not null and connection.accepted_at is not null
+      )::integer`.as('pastUnreadCount'),
+    ])
+    .where(sql.ref<boolean>('letter.isUnread'));
+});
+
+export async function getMailboxBadges(context: Context, viewer: Viewer) {
+  const [badges] = await queryBadges(context.db, { viewerId: viewer.id, now: context.clock.now() });
+  if (!badges) throw new Error('the badge aggregate returned no row');
+  return badges;
+}

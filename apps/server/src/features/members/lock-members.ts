@@ -1,0 +1,12 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/connection';
+
+/**
+ * The pair lock. Sending, answering, blocking, restricting and deleting all take it, then read the
+ * state they depend on. Rows lock in id order, so lock every member in one call to avoid deadlock.
+ */
+export async function lockMembers(transaction: Database, memberIds: string[]): Promise<void> {
+  await sql`
+    select from members where id = any(${memberIds}::uuid[]) order by id for no key update
+  `.execute(transaction);
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type Input } from '@penpal/contract';
+import type { Context } from '../../context';
+import type { Database } from '../../db/connection';
+import { encodePhoto } from './encode-photo';
+import { photoPathPrefix } from './member-summary';
+import type { Viewer } from './viewer';
+
+export async function uploadPhoto(context: Context, viewer: Viewer, input: Input<'uploadPhoto'>) {
+  if (viewer.restrictions.includes('suspended')) throw new Refusal('account_suspended');
+  const jpeg = await encodePhoto(input.bytes);
+  const photoId = randomUUID();
+
+  await context.db.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('members')
+      .set({ photoId })
+      .where('id', '=', viewer.id)
+      .where('deletedAt', 'is', null)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('session_ended'));
+    await transaction
+      .insertInto('photos')
+      .values({ memberId: viewer.id, jpeg })
+      .onConflict((conflict) => conflict.column('memberId').doUpdateSet({ jpeg }))
+      .execute();
+  });
+  return { photoUrl: photoPathPrefix + photoId };
+}
+
+export async function deletePhoto(context: Context, viewer: Viewer) {
+  await context.db.transaction().execute((transaction) => removePhoto(transaction, viewer.id));
+  return {};
+}
+
+export async function removePhoto(transaction: Database, memberId: string): Promise<void> {
+  await transaction
+    .updateTable('members')
+    .set({ photoId: null })
+    .where('id', '=', memberId)
+    .execute();
+  await transaction.deleteFrom('photos').where('memberId', '=', memberId).execute();
+}
+
+/** Moves the photo to a new URL. Call it whenever fewer people may see the photo than before. */
+export async function retirePhotoUrl(db: Database, memberId: string): Promise<void> {
+  await db
+    .updateTable('members')
+    .set({ photoId: randomUUID() })
+    .where('id', '=', memberId)
+    .where('photoId', 'is not', null)
+    .execute();
+}
+
+export async function readPhoto(context: Context, photoId: string): Promise<Buffer> {
+  const { jpeg } = await context.db
+    .selectFrom('members')
+    .innerJoin('photos', 'photos.memberId', 'members.id')
+    .select('photos.jpeg')
+    .where('members.photoId', '=', photoId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  return jpeg;
+}

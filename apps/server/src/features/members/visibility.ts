@@ -1,0 +1,147 @@
+// Who sees whom. Every member-facing query starts from a function in this file.
+import type { RestrictionKind } from '@penpal/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Database } from '../../db/connection';
+import type { SqlValue } from '../../db/prepare-query';
+
+type MemberId = SqlValue<string>;
+
+export function isNotBlocked(viewerId: MemberId, memberId: MemberId) {
+  return sql<SqlBool>`(
+    not exists (select from blocks where blocker_id = ${viewerId} and blocked_id = ${memberId})
+    and not exists (select from blocks where blocker_id = ${memberId} and blocked_id = ${viewerId})
+  )`;
+}
+
+export function hasNoRestriction(memberId: MemberId, kinds: RestrictionKind[]) {
+  return sql<SqlBool>`not exists (
+    select from restrictions
+    where restrictions.member_id = ${memberId} and restrictions.lifted_at is null
+      and restrictions.kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))})
+  )`;
+}
+
+export function selectRestrictionKinds(memberId: MemberId) {
+  return sql<RestrictionKind[]>`array(
+    select distinct restrictions.kind from restrictions
+    where restrictions.member_id = ${memberId} and restrictions.lifted_at is null
+  )`;
+}
+
+/** Whether the profile in the query's `members` row is shown to anyone besides its owner. */
+export function isProfilePublic() {
+  return sql<SqlBool>`(members.deleted_at is null
+    and ${hasNoRestriction(sql.ref('members.id'), ['suspended', 'hidden'])})`;
+}
+
+/** Matches the pending or accepted row of `connections` for a pair, through its unique index. */
+export function isOpenConnectionBetween(firstId: MemberId, secondId: MemberId) {
+  return sql<SqlBool>`(
+    least(connections.requester_id, connections.recipient_id)
+      = least(${firstId}::uuid, ${secondId}::uuid)
+    and greatest(connections.requester_id, connections.recipient_id)
+      = greatest(${firstId}::uuid, ${secondId}::uuid)
+    and connections.state in ('pending', 'accepted')
+  )`;
+}
+
+export function isPenPal(viewerId: MemberId, memberId: MemberId) {
+  return sql<SqlBool>`coalesce((
+    select connections.state = 'accepted' from connections
+    where ${isOpenConnectionBetween(viewerId, memberId)}
+  ), false)`;
+}
+
+/** The photo id of the query's `members` row, or null if the viewer may not see the photo. */
+export function selectVisiblePhotoId(viewerId: MemberId) {
+  return sql<string | null>`case
+    when members.photo_id is null or members.id = ${viewerId} then members.photo_id
+    when ${selectRestrictionKinds(sql.ref('members.id'))} && '{suspended,hidden}' then null
+    when not members.is_photo_for_pen_pals_only then members.photo_id
+    when ${isPenPal(viewerId, sql.ref('members.id'))} then members.photo_id
+  end`;
+}
+
+/** The return date in the query's `members` row, for pen pals and until it comes. */
+export function selectVisibleAwayDate(viewerId: MemberId, now: SqlValue<Date>) {
+  return sql<string | null>`case
+    when members.away_ends_at > ${now} and ${isPenPal(viewerId, sql.ref('members.id'))}
+    then members.away_until
+  end`;
+}
+
+/** Members whose profile and posts the viewer may see, the viewer included. */
+export function selectVisibleMembers(db: Database, viewerId: MemberId) {
+  return db
+    .selectFrom('members')
+    .where('members.deletedAt', 'is', null)
+    .where(isNotBlocked(viewerId, sql.ref('members.id')))
+    .where(
+      // nullif exempts the viewer without an OR, which would prevent an anti-join.
+      hasNoRestriction(sql`nullif(members.id, ${viewerId}::uuid)`, ['suspended', 'hidden']),
+    );
+}
+
+/** The viewer's connections, each with `memberId`, the other member, and `isRequester`. */
+export function selectVisibleConnections(db: Database, viewerId: MemberId) {
+  // One branch for each side, so that PostgreSQL merges two index scans that are already sorted.
+  const selectSide = (ownColumn: 'requesterId' | 'recipientId', otherColumn: typeof ownColumn) =>
+    db
+      .selectFrom('connections')
+      .selectAll()
+      .select([
+        sql.ref<string>(ownColumn).as('viewerId'),
+        sql.ref<string>(otherColumn).as('memberId'),
+        sql.lit<boolean>(ownColumn === 'requesterId').as('isRequester'),
+      ]);
+  const sides = selectSide('requesterId', 'recipientId').unionAll(
+    selectSide('recipientId', 'requesterId'),
+  );
+  const incomingRequesterId = sql<string>`case
+    when connection.state = 'pending' and not connection.is_requester then connection.member_id
+  end`;
+
+  return db
+    .selectFrom(sides.as('connection'))
+    .where('connection.viewerId', '=', viewerId)
+    .where(isNotBlocked(viewerId, sql.ref('connection.memberId')))
+    .where(hasNoRestriction(incomingRequesterId, ['hidden']));
+}
+
+/**
+ * The letters of one connection from `selectVisibleConnections`. A letter in transit has a null
+ * `body` for both members, and is not unread yet.
+ */
+export function selectLettersOfConnection(
+  db: Database,
+  connectionId: Expression<string>,
+  viewerId: MemberId,
+  now: SqlValue<Date>,
+) {
+  // An immediate letter has arrived, even if another server's clock dated it slightly ahead.
+  const hasArrived = sql`(letters.arrives_at = letters.created_at or letters.arrives_at <= ${now})`;
+  const letters = db
+    .selectFrom('letters')
+    .select([
+      'letters.id',
+      'letters.connectionId',
+      'letters.senderId',
+      'letters.stationeryId',
+      'letters.envelopeId',
+      'letters.createdAt',
+      'letters.arrivesAt',
+      sql<string | null>`case when ${hasArrived} then letters.body end`.as('body'),
+      sql<boolean>`letters.sender_id = ${viewerId}`.as('isMine'),
+      sql<boolean>`(letters.recipient_id = ${viewerId} and letters.read_at is null
+        and ${hasArrived})`.as('isUnread'),
+    ])
+    .where('letters.connectionId', '=', connectionId)
+    .where('letters.state', '=', sql.lit('sent'));
+  return db.selectFrom(letters.as('letter'));
+}
+
+/** Every letter that the viewer may see, as `letter`, joined to its `connection`. */
+export function selectVisibleLetters(db: Database, viewerId: MemberId, now: SqlValue<Date>) {
+  const letters = selectLettersOfConnection(db, sql.ref('connection.id'), viewerId, now);
+  return selectVisibleConnections(db, viewerId).crossJoinLateral(letters.selectAll().as('letter'));
+}

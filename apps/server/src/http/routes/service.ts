@@ -1,0 +1,9 @@
+import type { Handler } from '../handler';
+
+export const getServiceInfo: Handler<'getServiceInfo'> = ({ config, services }) => ({
+  operatorName: config.operatorName,
+  contactEmail: config.contactEmail,
+  moderationProviderName: services.moderationEngine.providerName,
+  ideasProviderName: services.topicEngine?.providerName ?? null,
+  hasPush: services.pushSender !== undefined,
+});

@@ -1,0 +1,2 @@
+// The server also serves the web app, so the two share an origin.
+export const serverUrl = window.location.origin;

@@ -1,0 +1,35 @@
+import { endpoints, isRefusal, Refusal } from '@penpal/contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { callApi } from '../../api/call-api';
+import { invalidateEndpoints } from '../../api/queries';
+import { updateOwnMember } from '../accounts/use-me';
+import type { DraftEditor } from '../drafts/use-draft-editor';
+import { cacheConnection, cacheSentLetter } from '../letters/letter-cache';
+
+function assertValidBody(body: string): void {
+  const message = endpoints.sendLetter.input.shape.body.safeParse(body).error?.issues[0]?.message;
+  if (message) throw new Refusal('invalid_input', { fieldErrors: { body: message } });
+}
+
+export function useSendLetter(editor: DraftEditor) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn() {
+      const { id, recipientId, body, stationeryId, envelopeId } = await editor.saveDraft();
+      assertValidBody(body);
+      return callApi('sendLetter', { id, recipientId, body, stationeryId, envelopeId });
+    },
+    async onSuccess({ letter, connection, quota }) {
+      cacheSentLetter(queryClient, letter);
+      cacheConnection(queryClient, connection);
+      updateOwnMember(queryClient, { quota });
+      await editor.clearDraft();
+    },
+    onError(error) {
+      if (isRefusal(error, 'id_conflict')) editor.changeDraft({ id: randomUUID() });
+      if (isRefusal(error, 'quota_exceeded', 'premium_style'))
+        invalidateEndpoints(queryClient, ['getMe']);
+    },
+  });
+}

@@ -1,0 +1,81 @@
+import type { Connection, MailboxSegment } from '@penpal/contract';
+import { Badge } from '../../ui/badge';
+import { Tag } from '../../ui/chip';
+import { formatDay, formatTimeAgo } from '../../ui/dates';
+import { Card, Column, Row } from '../../ui/layout';
+import { MemberText } from '../../ui/member-text';
+import { Text } from '../../ui/text';
+import { layoutStyles, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useStoredDraft } from '../drafts/draft-store';
+import { describeStatus } from '../letters/connection-status';
+import { RequestActions } from '../letters/request-actions';
+import { MemberHeading } from '../members/member-heading';
+import { Envelope } from '../styles/envelope';
+
+function LastLetterLine({
+  connection: { lastLetter, unreadCount, state },
+}: {
+  connection: Connection;
+}) {
+  if (!lastLetter) return null;
+  // A request shows its start, so that its recipient can decide from the list.
+  if (lastLetter.preview !== null && (unreadCount === 0 || state === 'pending')) {
+    return (
+      <MemberText
+        text={lastLetter.preview}
+        color="pencil"
+        numberOfLines={state === 'pending' ? 3 : 2}
+      />
+    );
+  }
+  const unreadNote =
+    unreadCount === 1 ? 'A sealed letter is waiting' : `${unreadCount} sealed letters are waiting`;
+  return (
+    <Row>
+      <Envelope envelopeId={lastLetter.envelopeId} width={52} />
+      <Text variant="label" style={layoutStyles.fill}>
+        {unreadCount > 0 ? unreadNote : `Arrives ${formatDay(lastLetter.arrivesAt)}`}
+      </Text>
+    </Row>
+  );
+}
+
+interface ConnectionRowProps {
+  connection: Connection;
+  segment: MailboxSegment;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ConnectionRow({ connection, segment, isSelected, onPress }: ConnectionRowProps) {
+  const { member, lastLetter } = connection;
+  const colors = useColors();
+  const draftBody = useStoredDraft(member.id)?.body.trim();
+  const isStatusShown = segment === 'sent' || segment === 'past';
+  return (
+    <Card style={isSelected && { boxShadow: `0 0 0 2px ${colors.wax}` }}>
+      <Touchable role="link" onPress={onPress}>
+        <Column>
+          <MemberHeading
+            member={member}
+            detail={`${lastLetter?.isMine ? 'You' : 'They'} wrote ${formatTimeAgo(connection.lastLetterAt)}`}
+          >
+            {isStatusShown ? (
+              <Tag {...describeStatus(connection)} />
+            ) : (
+              <Badge count={connection.unreadCount} />
+            )}
+          </MemberHeading>
+          <LastLetterLine connection={connection} />
+          {Boolean(draftBody) && (
+            <Text variant="caption" color="wax" numberOfLines={1}>
+              Draft: {draftBody?.slice(0, 120)}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      {segment === 'requests' && <RequestActions connection={connection} />}
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+// A browser keeps the caret in view by itself.
+export { ScrollView as KeyboardScrollView, View as KeyboardFooter } from 'react-native';

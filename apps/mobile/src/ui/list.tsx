@@ -1,0 +1,116 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { Page } from '@penpal/contract';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../api/connectivity';
+import { Button } from './button';
+import { QueryPlaceholder, Spinner } from './query-placeholder';
+import { layoutStyles, space } from './theme';
+
+interface CommonListProps<Item> {
+  renderItem: (item: Item) => ReactElement;
+  estimatedItemSize: number;
+  emptyState: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Rows are memoised: pass anything besides its item that `renderItem` reads. */
+  extraData?: unknown;
+  ref?: Ref<LegendListRef>;
+}
+
+interface ListProps<Item> extends CommonListProps<Item> {
+  items: Item[];
+  onRefresh: () => Promise<unknown>;
+  onEndReached?: () => void;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.md },
+  item: { paddingBottom: space.md },
+  footer: { paddingBottom: space.xl },
+});
+
+function ListCell({ style, children }: { style: object; children: ReactNode }) {
+  // The outer View centres the column: on the web, the list's own cells are not flex containers.
+  return (
+    <View>
+      <View style={[layoutStyles.content, style]}>{children}</View>
+    </View>
+  );
+}
+
+/** A virtualised list in the content column, with pull to refresh. */
+export function List<Item extends { id: string }>({
+  items,
+  renderItem,
+  emptyState,
+  header,
+  footer,
+  onRefresh,
+  ...props
+}: ListProps<Item>) {
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList() {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <LegendList
+      {...props}
+      style={layoutStyles.fill}
+      data={items}
+      recycleItems={false}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <ListCell style={styles.item}>{renderItem(item)}</ListCell>}
+      ListHeaderComponent={
+        <ListCell style={styles.header}>
+          {header}
+          {items.length === 0 && emptyState}
+        </ListCell>
+      }
+      ListFooterComponent={<ListCell style={styles.footer}>{footer}</ListCell>}
+      refreshing={isRefreshing && isOnline}
+      onRefresh={refreshList}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+interface PagedListProps<Item> extends CommonListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+}
+
+/** A List over `useApiPages`, with infinite scroll and its loading, offline and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  emptyState,
+  footer,
+  ...props
+}: PagedListProps<Item>) {
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const nextPageControl = query.isFetchingNextPage ? (
+    <Spinner />
+  ) : (
+    <Button label="Show more" variant="quiet" onPress={loadNextPage} />
+  );
+  return (
+    <List
+      {...props}
+      items={items}
+      emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
+      footer={query.hasNextPage ? nextPageControl : footer}
+      onRefresh={query.refetch}
+      onEndReached={loadNextPage}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+export interface SelectOption {
+  id: string;
+  name: string;
+  aliases?: string[];
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .toLowerCase();
+}
+
+/** Ignores case, accents, spaces and punctuation. Names that start with the text come first. */
+export function searchOptions(
+  options: readonly SelectOption[],
+  searchText: string,
+): SelectOption[] {
+  const term = foldText(searchText);
+  const prefixMatches: SelectOption[] = [];
+  const otherMatches: SelectOption[] = [];
+  for (const option of options) {
+    const names = [option.name, ...(option.aliases ?? [])].map(foldText);
+    if (names.some((name) => name.startsWith(term))) prefixMatches.push(option);
+    else if (names.some((name) => name.includes(term))) otherMatches.push(option);
+  }
+  return [...prefixMatches, ...otherMatches];
+}

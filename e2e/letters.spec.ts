@@ -1,0 +1,49 @@
+import { createMember, createRequest, expect, test } from './support/fixtures';
+import {
+  getButton,
+  getVisibleText,
+  letterText,
+  openTab,
+  pressButton,
+  writeAndSend,
+} from './support/steps';
+
+test(
+  'an accepted request is under Pen pals for both',
+  { tag: '@check-03' },
+  async ({ openApp, server }) => {
+    const ada = await createMember(server, { displayName: 'Ada' });
+    const ben = await createMember(server, { displayName: 'Ben' });
+    const adaPage = await openApp(ada);
+    await adaPage.getByRole('link', { name: 'Ben' }).click();
+    await pressButton(adaPage, 'Write a letter');
+    await writeAndSend(adaPage);
+
+    const benPage = await openApp(ben, '/mailbox');
+    await openTab(benPage, 'Requests, 1 new');
+    await expect(benPage.getByRole('link', { name: 'Ada' })).toContainText(letterText);
+    await pressButton(benPage, 'Accept');
+
+    await openTab(benPage, 'Pen pals');
+    await benPage.getByRole('link', { name: 'Ada' }).click();
+    await pressButton(benPage, 'Open the letter from Ada');
+    await expect(getVisibleText(benPage, letterText)).toBeVisible();
+    await adaPage.goto('/mailbox');
+    await expect(adaPage.getByRole('link', { name: 'Ben' })).toBeVisible();
+  },
+);
+
+test(
+  'a pending request offers its sender no Reply',
+  { tag: '@check-04' },
+  async ({ openApp, server }) => {
+    const { requester, recipient } = await createRequest(server);
+    const page = await openApp(requester, '/mailbox');
+
+    await openTab(page, 'Sent');
+    await page.getByRole('link', { name: recipient.displayName }).click();
+
+    await expect(getButton(page, 'Withdraw request')).toBeVisible();
+    await expect(getButton(page, 'Reply')).toHaveCount(0);
+  },
+);

@@ -4,6 +4,8 @@ import { systemClock, type Clock } from '@penpal/server/context';
 import type { AppOptions } from '@penpal/server/http/app';
 import { createServer } from '@penpal/server/server';
 import type { Logger } from 'pino';
+import { createLoggingPushSender } from '../stand-ins/logging-push-sender';
+import { premiumStandIns, registerStoreEventsRoute } from '../stand-ins/premium';
 import { wordListModeration } from '../stand-ins/word-list-moderation';
 import { startMailInbox } from './mail-inbox';
 
@@ -30,9 +32,12 @@ export async function startDevServer(options: DevServerOptions) {
     services: {
       mailer: createSmtpMailer({ smtpUrl: inbox.smtpUrl, from: 'post@pen-pal-letter.example' }),
       moderationEngine: wordListModeration,
+      pushSender: createLoggingPushSender(options.logger),
+      ...premiumStandIns,
     },
   });
   app.addHook('onClose', inbox.stop);
+  registerStoreEventsRoute(app, context);
   app.get<{ Querystring: { to?: string } }>('/dev/mail.json', (request) =>
     inbox.listMail(request.query.to),
   );

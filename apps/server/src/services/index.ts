@@ -1,6 +1,8 @@
+import type { AppleIdentity } from './apple-identity';
 import type { Mailer } from './mailer';
 import type { ModerationEngine } from './moderation-engine';
 import type { PushSender } from './push-sender';
+import type { StoreVerifier } from './store-verifier';
 import type { TopicEngine } from './topic-engine';
 
 /** Outside services, handed in by the entry point. A missing optional one turns its feature off. */
@@ -9,4 +11,6 @@ export interface Services {
   moderationEngine: ModerationEngine;
   topicEngine?: TopicEngine;
   pushSender?: PushSender;
+  appleIdentity?: AppleIdentity;
+  storeVerifier?: StoreVerifier;
 }

@@ -4,12 +4,34 @@ import { letterEndpoints } from './letters';
 import { pickEndpoints } from './picks';
 import { profileEndpoints } from './profile';
 import { serviceEndpoints } from './service';
+import { appleEndpoints } from './apple';
+import { deskEndpoints } from './desk';
+import { exportEndpoints } from './export';
+import { ideaEndpoints } from './ideas';
+import { letterboxEndpoints } from './letterbox';
+import { premiumEndpoints } from './premium';
+import { pushEndpoints } from './push';
+import { safetyEndpoints } from './safety';
+import { squareEndpoints } from './square';
+import { staffEndpoints } from './staff';
+import { styleEndpoints } from './styles';
 
 export * from './accounts';
 export * from './letters';
 export * from './members';
 export * from './picks';
 export * from './profile';
+export * from './apple';
+export * from './desk';
+export * from './export';
+export * from './ideas';
+export * from './letterbox';
+export * from './premium';
+export * from './push';
+export * from './safety';
+export * from './square';
+export * from './staff';
+export * from './styles';
 
 export const endpoints = {
   ...accountEndpoints,
@@ -17,6 +39,17 @@ export const endpoints = {
   ...pickEndpoints,
   ...profileEndpoints,
   ...serviceEndpoints,
+  ...appleEndpoints,
+  ...deskEndpoints,
+  ...exportEndpoints,
+  ...ideaEndpoints,
+  ...letterboxEndpoints,
+  ...premiumEndpoints,
+  ...pushEndpoints,
+  ...safetyEndpoints,
+  ...squareEndpoints,
+  ...staffEndpoints,
+  ...styleEndpoints,
 };
 
 export type EndpointName = keyof typeof endpoints;

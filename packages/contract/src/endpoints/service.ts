@@ -15,6 +15,8 @@ export const serviceEndpoints = {
       moderationProviderName: z.string(),
       /** Null when Ideas is off. */
       ideasProviderName: z.string().nullable(),
+      hasAppleSignIn: z.boolean(),
+      hasPurchases: z.boolean(),
       hasPush: z.boolean(),
     }),
   },

@@ -69,14 +69,4 @@ create table moderation_results (
   checked_at timestamptz(3) not null
 );
 create index on moderation_results (member_id, flagged);
-
-create table entitlements (
-  member_id uuid primary key references members,
-  premium_until timestamptz(3) not null
-);
-
-create table ai_consents (
-  member_id uuid primary key references members,
-  consented_at timestamptz(3) not null
-);
 `;

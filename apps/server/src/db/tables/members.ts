@@ -47,12 +47,4 @@ export interface MemberTables {
     categories: ScreeningCategory[];
     checkedAt: Date;
   };
-  entitlements: {
-    memberId: string;
-    premiumUntil: Date;
-  };
-  aiConsents: {
-    memberId: string;
-    consentedAt: Date;
-  };
 }

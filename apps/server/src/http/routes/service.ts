@@ -5,5 +5,7 @@ export const getServiceInfo: Handler<'getServiceInfo'> = ({ config, services }) 
   contactEmail: config.contactEmail,
   moderationProviderName: services.moderationEngine.providerName,
   ideasProviderName: services.topicEngine?.providerName ?? null,
+  hasAppleSignIn: services.appleIdentity !== undefined,
+  hasPurchases: services.storeVerifier !== undefined,
   hasPush: services.pushSender !== undefined,
 });

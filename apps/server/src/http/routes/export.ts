@@ -1,0 +1,4 @@
+import type { exportEndpoints } from '@penpal/contract';
+import type { Handlers } from '../handler';
+
+export const exportHandlers: Handlers<typeof exportEndpoints> = {};

@@ -1,0 +1,4 @@
+import type { staffEndpoints } from '@penpal/contract';
+import type { Handlers } from '../handler';
+
+export const staffHandlers: Handlers<typeof staffEndpoints> = {};

@@ -1,9 +1,10 @@
+import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
+import type { Pool } from 'pg';
 import type { Database } from './connection';
 import { migrationSqlByName } from './migrations';
 
-/** Applies pending migrations. Kysely holds a lock, so several servers can start together. */
-export async function migrateDatabase(db: Database): Promise<void> {
+async function migrateTables(db: Database): Promise<void> {
   const migrations: Record<string, Migration> = {};
   for (const [name, statements] of Object.entries(migrationSqlByName)) {
     migrations[name] = {
@@ -18,4 +19,18 @@ export async function migrateDatabase(db: Database): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw new Error('database migration failed', { cause: error });
+}
+
+/** Applies pending migrations under a lock, so that several servers can start together. */
+export async function migrateDatabase(db: Database, pool?: Pool): Promise<void> {
+  if (!pool) return migrateTables(db);
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query(`select pg_advisory_lock(hashtext('migrations'))`);
+    await runMigrations({ pgPool: pool });
+    await migrateTables(db);
+  } finally {
+    // Closing the connection releases its lock.
+    lockClient.release(true);
+  }
 }

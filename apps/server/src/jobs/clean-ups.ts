@@ -1,0 +1,23 @@
+import type { Context } from '../context';
+import {
+  deleteExpiredAccountRows,
+  deleteExpiredMemberRows,
+  deleteExpiredRateLimits,
+  deleteFailedJobs,
+} from './delete-expired-rows';
+
+const cleanUps: ((context: Context) => Promise<unknown>)[] = [
+  deleteExpiredAccountRows,
+  deleteExpiredMemberRows,
+  deleteExpiredRateLimits,
+  deleteFailedJobs,
+];
+
+/** Runs hourly, on one server. A clean-up that fails does not stop the others. */
+export async function runCleanUps(context: Context): Promise<void> {
+  for (const cleanUp of cleanUps) {
+    await cleanUp(context).catch((error: unknown) =>
+      context.logger.error({ err: error, cleanUp: cleanUp.name }, 'clean-up failed'),
+    );
+  }
+}

@@ -1,0 +1,20 @@
+import type { TaskList } from 'graphile-worker';
+import type { Context } from '../context';
+import { runCleanUps } from './clean-ups';
+import type { JobName, JobPayloads } from './job-payloads';
+
+type Task<Name extends JobName> = (context: Context, payload: JobPayloads[Name]) => Promise<void>;
+
+/** A task with more than one attempt must end within a minute, or another worker repeats it. */
+const tasks: { [Name in JobName]: Task<Name> } = {
+  runCleanUps,
+};
+
+export function createTaskList(context: Context): TaskList {
+  const taskList: TaskList = {};
+  for (const [name, task] of Object.entries(tasks)) {
+    // `enqueueJob` has type-checked the payload against the task's name.
+    taskList[name] = (payload) => task(context, payload as never);
+  }
+  return taskList;
+}

@@ -1,12 +1,24 @@
 import type { Generated } from 'kysely';
 
+export type PostState = 'published' | 'hidden';
+
 export interface SquareTables {
   posts: {
     id: string;
     authorId: string;
     text: string;
     tags: string[];
-    state: Generated<'published' | 'hidden'>;
+    state: Generated<PostState>;
     createdAt: Date;
+  };
+  postTags: {
+    tag: string;
+    createdAt: Date;
+    postId: string;
+  };
+  postQuotas: {
+    memberId: string;
+    count: number;
+    resetsAt: Date;
   };
 }

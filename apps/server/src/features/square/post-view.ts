@@ -1,0 +1,39 @@
+import type { MemberSummary, Post } from '@penpal/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../db/connection';
+import type { SqlValue } from '../../db/prepare-query';
+import { selectMemberSummary } from '../members/member-summary';
+import { selectVisibleMembers } from '../members/visibility';
+
+interface PostRow {
+  id: string;
+  author: MemberSummary;
+  text: string;
+  tags: string[];
+  createdAt: Date;
+}
+
+/** Posts by members whom the viewer may see, in any state, as `PostRow`s. */
+export function selectPostsOfVisibleMembers(db: Database, viewerId: SqlValue<string>) {
+  return selectVisibleMembers(db, viewerId)
+    .innerJoin('posts', 'posts.authorId', 'members.id')
+    .select([
+      'posts.id',
+      'posts.text',
+      'posts.tags',
+      'posts.createdAt',
+      selectMemberSummary(viewerId).as('author'),
+    ]);
+}
+
+export function selectVisiblePosts(db: Database, viewerId: SqlValue<string>) {
+  return selectPostsOfVisibleMembers(db, viewerId).where('posts.state', '=', sql.lit('published'));
+}
+
+export function toPost(row: PostRow, viewerId: string): Post {
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    actions: row.author.id === viewerId ? ['delete'] : ['write_about', 'report'],
+  };
+}

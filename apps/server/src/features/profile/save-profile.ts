@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { lockAccount } from '../accounts/account-rows';
 import { upsertMember, type ProfileFields } from '../members/upsert-member';
 import type { Account } from '../members/viewer';
+import { inheritRestrictions } from '../safety/former-identities';
 import { saveScreeningResult, screenText } from '../screening/screen-text';
 import { readOwnMember } from './get-me';
 
@@ -34,6 +35,12 @@ export async function saveProfile(context: Context, account: Account, input: Inp
   const member = await context.db.transaction().execute(async (transaction) => {
     await lockAccount(transaction, account.id);
     const member = await upsertMember(transaction, account.id, profile, context.clock.now());
+    if (member.isNew) {
+      await inheritRestrictions(context, transaction, {
+        accountId: account.id,
+        memberId: member.id,
+      });
+    }
     for (const result of screeningResults) {
       await saveScreeningResult(transaction, {
         ...result,

@@ -1,4 +1,21 @@
 import type { safetyEndpoints } from '@penpal/contract';
+import { deleteAccount } from '../../features/deletion/delete-account';
+import { blockMember, listBlocks, unblockMember } from '../../features/safety/blocks';
+import { createReport } from '../../features/safety/create-report';
+import { appealNotice, listNotices } from '../../features/safety/notices';
 import type { Handlers } from '../handler';
+import { clearSessionCookie } from '../session-cookie';
 
-export const safetyHandlers: Handlers<typeof safetyEndpoints> = {};
+export const safetyHandlers: Handlers<typeof safetyEndpoints> = {
+  blockMember,
+  unblockMember,
+  listBlocks,
+  createReport,
+  listNotices,
+  appealNotice,
+  async deleteAccount(context, account, _input, reply) {
+    await deleteAccount(context, account);
+    clearSessionCookie(reply);
+    return {};
+  },
+};

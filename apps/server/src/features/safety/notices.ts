@@ -1,0 +1,90 @@
+import { Refusal, restrictionKinds, type Input, type MemberNotice } from '@penpal/contract';
+import { subHours } from 'date-fns';
+import type { Selectable } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../db/connection';
+import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
+import type { Tables } from '../../db/tables';
+import { lockMembers } from '../members/lock-members';
+import type { Viewer } from '../members/viewer';
+import { findOrCreateOpenCase, updateCase } from './cases';
+
+type RestrictionRow = Selectable<Tables['restrictions']>;
+
+/** Hidden content stays hidden, but its notice and the chance to appeal end after this time. */
+const contentNoticeHours = 30 * 24;
+
+function selectNotices(db: Database, memberId: string, now: Date) {
+  return db
+    .selectFrom('restrictions')
+    .selectAll()
+    .where('memberId', '=', memberId)
+    .where('liftedAt', 'is', null)
+    .where((eb) =>
+      eb.or([
+        eb('kind', 'in', restrictionKinds),
+        eb('createdAt', '>', subHours(now, contentNoticeHours)),
+      ]),
+    );
+}
+
+function toNotice({ id, kind, reason, appealState, createdAt }: RestrictionRow): MemberNotice {
+  return { id, kind, reason, appealState, createdAt: createdAt.toISOString() };
+}
+
+export async function listNotices(context: Context, viewer: Viewer, input: Input<'listNotices'>) {
+  const rows = await selectNotices(context.db, viewer.id, context.clock.now())
+    .where(isAfterCursor('createdAt', 'id', decodeCursor(input.cursor)))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(pageRowLimit)
+    .execute();
+  return buildPage(rows, (row) => row.createdAt, toNotice);
+}
+
+/** The case that caused the restriction. One that was inserted without a case gets a new one. */
+function findCaseForAppeal(transaction: Database, { caseId, memberId }: RestrictionRow, now: Date) {
+  if (caseId) {
+    return transaction
+      .selectFrom('cases')
+      .selectAll()
+      .where('id', '=', caseId)
+      .executeTakeFirstOrThrow();
+  }
+  return findOrCreateOpenCase(
+    transaction,
+    { targetType: 'user', targetId: memberId },
+    memberId,
+    now,
+  );
+}
+
+/** Stores a restriction's one appeal and puts its case in the queue. A true retry is harmless. */
+export function appealNotice(context: Context, viewer: Viewer, input: Input<'appealNotice'>) {
+  return context.db.transaction().execute(async (transaction) => {
+    await lockMembers(transaction, [viewer.id]);
+    const now = context.clock.now();
+    const restriction = await selectNotices(transaction, viewer.id, now)
+      .where('id', '=', input.id)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+    const isRetry = restriction.appealState === 'pending' && restriction.appealText === input.text;
+    if (isRetry) return toNotice(restriction);
+    if (restriction.appealState !== 'available') throw new Refusal('already_appealed');
+
+    const caseRow = await findCaseForAppeal(transaction, restriction, now);
+    await updateCase(
+      transaction,
+      caseRow.id,
+      caseRow.closedAt
+        ? { state: 'appealed', queuedAt: now, closedAt: null, isEvidenceErased: false }
+        : {},
+    );
+    const appealedRestriction = await transaction
+      .updateTable('restrictions')
+      .set({ caseId: caseRow.id, appealState: 'pending', appealText: input.text })
+      .where('id', '=', restriction.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return toNotice(appealedRestriction);
+  });
+}

@@ -9,6 +9,7 @@ import { erasePicks } from '../picks/erase-picks';
 import { eraseBlocks } from '../safety/erase-blocks';
 import { storeFormerIdentities } from '../safety/former-identities';
 import { eraseScreening } from '../screening/erase-screening';
+import { eraseSquare } from '../square/erase-square';
 
 async function eraseMemberData(transaction: Database, memberId: string, now: Date): Promise<void> {
   await eraseMember(transaction, memberId, now);
@@ -16,6 +17,7 @@ async function eraseMemberData(transaction: Database, memberId: string, now: Dat
   await eraseBlocks(transaction, memberId);
   await erasePicks(transaction, memberId);
   await eraseScreening(transaction, memberId);
+  await eraseSquare(transaction, memberId);
 }
 
 /** Works at any stage of sign-up and under any restriction. */

@@ -64,17 +64,18 @@ export async function inheritRestrictions(
   { accountId, memberId }: AccountMember,
 ): Promise<void> {
   const identityHashes = await listIdentityHashes(context, transaction, accountId);
-  const formerIdentities = await transaction
+  // The latest former member is enough: it inherited from the ones before it.
+  const formerMember = await transaction
     .selectFrom('formerIdentities')
-    .select('memberId')
-    .distinct()
-    .where('identityHash', 'in', identityHashes)
-    .execute();
-  const formerIds = formerIdentities.map((identity) => identity.memberId);
-  if (formerIds.length === 0) return;
+    .innerJoin('members', 'members.id', 'formerIdentities.memberId')
+    .select('members.id')
+    .where('formerIdentities.identityHash', 'in', identityHashes)
+    .orderBy('members.serialNumber', 'desc')
+    .executeTakeFirst();
+  if (!formerMember) return;
 
-  await lockMembers(transaction, formerIds);
-  for (const formerId of formerIds) await transferUnresolvedCases(transaction, formerId, memberId);
+  await lockMembers(transaction, [formerMember.id]);
+  await transferUnresolvedCases(transaction, formerMember.id, memberId);
 }
 
 export async function deleteResolvedIdentities(db: Database): Promise<void> {

@@ -1,12 +1,13 @@
 import type { Logger } from 'pino';
 import type { Clock, Config, Context } from './context';
-import { connectDatabase } from './db/connection';
+import { connectDatabase, type PoolOptions } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { createApp, type AppOptions } from './http/app';
 import { startWorker } from './jobs/worker';
+import { createRedactingLogger } from './logging';
 import type { Services } from './services';
 
-export interface ServerOptions extends AppOptions {
+export interface ServerOptions extends AppOptions, PoolOptions {
   databaseUrl: string;
   config: Config;
   services: Services;
@@ -18,16 +19,23 @@ export interface ServerOptions extends AppOptions {
 
 /** Connects to the database and migrates it. The entry point then calls `app.listen`. */
 export async function createServer(options: ServerOptions) {
-  const { config, services, clock, logger } = options;
-  const { db, pool } = connectDatabase(options.databaseUrl, logger);
+  const { databaseUrl, config, services, clock } = options;
+  const logger = createRedactingLogger(options.logger);
+
+  // Migrations and jobs have their own pool, which has no statement timeout.
+  const backgroundDatabase = connectDatabase(databaseUrl, logger, { poolSize: 4 });
+  await migrateDatabase(backgroundDatabase.db, backgroundDatabase.pool);
+
+  const { db, pool } = connectDatabase(databaseUrl, logger, options);
   const context: Context = { db, pool, config, services, clock, logger };
-  await migrateDatabase(db, pool);
+  const stopWorker = options.hasWorker
+    ? await startWorker({ ...context, ...backgroundDatabase })
+    : undefined;
 
   const app = createApp(context, options);
-  const stopWorker = options.hasWorker ? await startWorker(context) : undefined;
   app.addHook('onClose', async () => {
     await stopWorker?.();
-    await db.destroy();
+    await Promise.all([pool.end(), backgroundDatabase.pool.end()]);
   });
   return { app, context };
 }

@@ -8,6 +8,7 @@ import {
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables';
+import { isDatabaseUnavailableError } from './unavailable-error';
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;
@@ -24,31 +25,55 @@ function getStatementName(sqlText: string): string | undefined {
   return statementNamesBySql.get(sqlText);
 }
 
-/** Kysely sends unnamed statements, which PostgreSQL plans on every call. */
-function createNamedStatementPool(pool: pg.Pool): PostgresPool {
+/** Names each statement: Kysely sends unnamed ones, which PostgreSQL plans on every call. */
+function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+  // After a timeout the connection may still be inside a transaction, so it is never used again.
+  let connectionError: Error | undefined;
+
+  async function query(text: string, values: unknown[]) {
+    if (connectionError) throw connectionError;
+    const name = values.length > 0 ? getStatementName(text) : undefined;
+    try {
+      return await client.query({ text, values, name });
+    } catch (error) {
+      if (isDatabaseUnavailableError(error)) connectionError = error;
+      throw error;
+    }
+  }
+  return { query, release: () => client.release(connectionError) } as unknown as PostgresPoolClient;
+}
+
+function wrapPool(pool: pg.Pool): PostgresPool {
   return {
     end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) =>
-        client.query({
-          text,
-          values,
-          name: values.length > 0 ? getStatementName(text) : undefined,
-        });
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
-    },
+    connect: async () => wrapClient(await pool.connect()),
   };
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger) {
+export interface PoolOptions {
+  poolSize?: number;
+  /** Without it, a statement may run for any length of time. */
+  statementTimeoutMs?: number;
+}
+
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  { poolSize = 10, statementTimeoutMs }: PoolOptions = {},
+) {
   // A calendar date has no time zone, so it stays a YYYY-MM-DD string.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: poolSize,
     connectionTimeoutMillis: 5000,
+    statement_timeout: statementTimeoutMs,
+    // For a database that has stopped answering, and so cannot report its own timeout.
+    query_timeout: statementTimeoutMs && statementTimeoutMs + 1000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     // JIT compilation takes longer than any of these queries runs.
     options: '-c jit=off',
     types,
@@ -60,7 +85,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger) {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createNamedStatementPool(pool) }),
+    dialect: new PostgresDialect({ pool: wrapPool(pool) }),
     plugins: [camelCasePlugin],
   });
   return { db, pool };

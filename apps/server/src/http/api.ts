@@ -9,6 +9,9 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { authenticateCaller } from './authenticate';
+import { sendRefusal } from './errors';
+import { assertNotOverloaded } from './health';
+import { registerOpenApi } from './openapi';
 import { buildRouteSchema } from './route-schema';
 import { handlers } from './routes';
 
@@ -28,6 +31,9 @@ type AnyHandler = (
   input: unknown,
   reply: FastifyReply,
 ) => unknown;
+
+// A browser never renders these responses, so they need none of a page's other security headers.
+const apiHeaders = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 function parseInput(endpoint: Endpoint, request: FastifyRequest): unknown {
   const body = endpoint.isUpload ? { bytes: request.body } : (request.body ?? {});
@@ -74,11 +80,12 @@ function registerEndpoint(scope: FastifyInstance, context: Context, name: Endpoi
     url: apiPrefix + endpoint.path,
     config: { isUpload: endpoint.isUpload },
     bodyLimit: endpoint.isUpload ? limits.photoBytes : limits.jsonBodyBytes,
-    schema: buildRouteSchema(endpoint),
+    schema: { operationId: name, ...buildRouteSchema(endpoint) },
     validatorCompiler: () => () => true,
     // Before the body is read, so that only members can make the server buffer an upload.
     async onRequest(request, reply) {
-      reply.header('cache-control', 'no-store');
+      reply.headers(apiHeaders);
+      assertNotOverloaded(context);
       request.caller = await authenticateCaller(context, request, endpoint.access);
     },
     handler: (request, reply) =>
@@ -86,7 +93,8 @@ function registerEndpoint(scope: FastifyInstance, context: Context, name: Endpoi
   });
 }
 
-export function registerApi(app: FastifyInstance, context: Context): void {
+export async function registerApi(app: FastifyInstance, context: Context): Promise<void> {
+  await registerOpenApi(app);
   app.decorateRequest('caller');
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     app.register((scope, _options, done) => {
@@ -94,4 +102,5 @@ export function registerApi(app: FastifyInstance, context: Context): void {
       done();
     });
   }
+  app.all('/api/*', (_request, reply) => sendRefusal(reply, new Refusal('not_found')));
 }

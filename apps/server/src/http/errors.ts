@@ -1,5 +1,6 @@
 import { Refusal, refusalKinds, type RefusalKind } from '@penpal/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailableError } from '../db/unavailable-error';
 
 const statusByRefusalKind: Record<RefusalKind, number> = {
   invalid: 400,
@@ -22,10 +23,15 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | unde
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new Refusal('invalid_input', { fieldErrors: { request: error.message } });
   }
+  if (isDatabaseUnavailableError(error)) {
+    request.log.warn({ err: error, route: request.routeOptions.url }, 'database unavailable');
+    return new Refusal('overloaded');
+  }
   return undefined;
 }
 
 export function sendRefusal(reply: FastifyReply, { code, details }: Refusal): void {
+  if (code === 'overloaded') reply.header('retry-after', '1');
   reply.status(statusByRefusalKind[refusalKinds[code]]).send({ code, ...details });
 }
 

@@ -24,6 +24,9 @@ export function buildRouteSchema(endpoint: Endpoint): FastifySchema {
     : toJsonSchema(z.object(otherShape), 'input');
 
   return {
+    description: `Access: ${endpoint.access}.`,
+    security: endpoint.access === 'public' ? [] : [{ bearerToken: [] }],
+    consumes: endpoint.isUpload ? ['application/octet-stream'] : undefined,
     params: toJsonSchema(z.object(pathShape), 'input'),
     [hasRequestBody(endpoint) ? 'body' : 'querystring']: otherFields,
     response: { 200: toJsonSchema(endpoint.output, 'output') },

@@ -1,5 +1,7 @@
 import type { TaskList } from 'graphile-worker';
 import type { Context } from '../context';
+import { revokeAppleToken } from '../features/accounts/apple-revocation';
+import { fanOutLetterPush, sendLetterPush } from '../features/push/send-letter-push';
 import { runCleanUps } from './clean-ups';
 import type { JobName, JobPayloads } from './job-payloads';
 
@@ -7,7 +9,10 @@ type Task<Name extends JobName> = (context: Context, payload: JobPayloads[Name])
 
 /** A task with more than one attempt must end within a minute, or another worker repeats it. */
 const tasks: { [Name in JobName]: Task<Name> } = {
+  fanOutLetterPush,
+  revokeAppleToken,
   runCleanUps,
+  sendLetterPush,
 };
 
 export function createTaskList(context: Context): TaskList {

@@ -1,4 +1,7 @@
-export type PushPlatform = 'ios' | 'android';
+import type { PushDevice } from '@penpal/contract';
+
+export type PushPlatform = PushDevice['platform'];
+export type PushOutcome = 'sent' | 'invalid_token';
 
 export interface PushMessage {
   to: string;
@@ -9,5 +12,5 @@ export interface PushMessage {
 
 export interface PushSender {
   /** Rejects on any failure other than an invalid token. */
-  send(message: PushMessage, platform: PushPlatform): Promise<'sent' | 'invalid_token'>;
+  send(message: PushMessage, platform: PushPlatform): Promise<PushOutcome>;
 }

@@ -23,6 +23,18 @@ create table sign_in_attempts (
 );
 create index on sign_in_attempts (email, created_at);
 
+create table apple_identities (
+  subject text primary key,
+  account_id uuid not null references accounts on delete cascade,
+  encrypted_refresh_token text not null
+);
+create index on apple_identities (account_id);
+
+create table used_apple_nonces (
+  nonce text primary key,
+  expires_at timestamptz(3) not null
+);
+
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   account_id uuid not null references accounts on delete cascade,

@@ -23,6 +23,17 @@ export interface AccountTables {
     expiresAt: Date;
     usedAt: Date | null;
   };
+  appleIdentities: {
+    /** The `sub` claim of Apple's identity token. */
+    subject: string;
+    accountId: string;
+    /** Kept only to revoke it when the account is deleted. */
+    encryptedRefreshToken: string;
+  };
+  usedAppleNonces: {
+    nonce: string;
+    expiresAt: Date;
+  };
   sessions: {
     id: Generated<string>;
     accountId: string;

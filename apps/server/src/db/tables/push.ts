@@ -1,1 +1,9 @@
-export type PushTables = Record<never, never>;
+import type { PushDevice } from '@penpal/contract';
+
+export interface PushTables {
+  pushDevices: {
+    sessionId: string;
+    token: string;
+    platform: PushDevice['platform'];
+  };
+}

@@ -1,5 +1,17 @@
 import { Refusal } from '@penpal/contract';
 import type { Database } from '../../db/connection';
+import { eraseAppleIdentities } from './apple-revocation';
+
+/** Returns the id of the account with `email`, creating it if needed. Null always creates one. */
+export async function upsertAccount(db: Database, email: string | null, now: Date) {
+  const account = await db
+    .insertInto('accounts')
+    .values({ email, createdAt: now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return account.id;
+}
 
 /** Serialises the age gate, profile saves and deletion. Take it before `lockMembers`. */
 export function lockAccount(transaction: Database, accountId: string) {
@@ -11,8 +23,13 @@ export function lockAccount(transaction: Database, accountId: string) {
     .executeTakeFirstOrThrow(() => new Refusal('session_ended'));
 }
 
-/** Deletes the sign-in identity with its sessions and sign-in attempts. */
-export async function deleteAccountRows(transaction: Database, accountId: string): Promise<void> {
+/** Deletes the account with its identities, sessions, push devices and sign-in attempts. */
+export async function deleteAccountRows(
+  transaction: Database,
+  accountId: string,
+  now: Date,
+): Promise<void> {
+  await eraseAppleIdentities(transaction, accountId, now);
   const { email } = await transaction
     .deleteFrom('accounts')
     .where('id', '=', accountId)

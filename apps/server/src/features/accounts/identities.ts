@@ -18,5 +18,15 @@ export async function listIdentityHashes(
     .select('email')
     .where('id', '=', accountId)
     .executeTakeFirst();
-  return account?.email ? [hashIdentity(context, 'email', account.email)] : [];
+  const appleIdentities = await db
+    .selectFrom('appleIdentities')
+    .select('subject')
+    .where('accountId', '=', accountId)
+    .execute();
+
+  const identityHashes = appleIdentities.map(({ subject }) =>
+    hashIdentity(context, 'apple', subject),
+  );
+  if (account?.email) identityHashes.push(hashIdentity(context, 'email', account.email));
+  return identityHashes;
 }

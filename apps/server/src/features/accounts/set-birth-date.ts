@@ -38,7 +38,7 @@ export async function setBirthDate(
     } else {
       const identityHashes = await listIdentityHashes(context, transaction, account.id);
       await recordAgeRefusal(transaction, identityHashes, now);
-      await deleteAccountRows(transaction, account.id);
+      await deleteAccountRows(transaction, account.id, now);
     }
   });
 

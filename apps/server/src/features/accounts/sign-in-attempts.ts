@@ -59,15 +59,23 @@ export async function createSignInAttempt(
   return { attemptId, code, link: `${context.config.publicUrl}/sign-in/link#${linkToken}` };
 }
 
-export function findLinkAttempt(context: Context, token: string) {
-  return selectOpenAttempts(context.db, 'member', context.clock.now())
+export function findLinkAttempt(
+  context: Context,
+  token: string,
+  audience: SignInAudience = 'member',
+) {
+  return selectOpenAttempts(context.db, audience, context.clock.now())
     .where('linkHash', '=', hashLinkToken(context, token))
     .executeTakeFirstOrThrow(() => new Refusal('sign_in_expired'));
 }
 
 /** Spends a link and returns the address that it proves. */
-export async function redeemLink(context: Context, token: string): Promise<string> {
-  const attempt = await findLinkAttempt(context, token);
+export async function redeemLink(
+  context: Context,
+  token: string,
+  audience: SignInAudience = 'member',
+): Promise<string> {
+  const attempt = await findLinkAttempt(context, token, audience);
   await markAttemptUsed(context.db, attempt.id, context.clock.now());
   return attempt.email;
 }

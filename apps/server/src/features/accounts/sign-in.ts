@@ -1,5 +1,6 @@
 import type { Input } from '@penpal/contract';
 import type { Context } from '../../context';
+import { upsertAccount } from './account-rows';
 import { assertNoAgeRefusal } from './age-refusals';
 import { hashIdentity } from './identities';
 import type { Visitor } from './request-sign-in';
@@ -9,13 +10,7 @@ import { findLinkAttempt, redeemCode, redeemLink } from './sign-in-attempts';
 /** Starts a session for an address whose ownership is proven, creating its account if needed. */
 export async function signInVerifiedEmail(context: Context, email: string) {
   await assertNoAgeRefusal(context, [hashIdentity(context, 'email', email)]);
-  const account = await context.db
-    .insertInto('accounts')
-    .values({ email, createdAt: context.clock.now() })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return createSession(context, account.id);
+  return createSession(context, await upsertAccount(context.db, email, context.clock.now()));
 }
 
 export async function signInWithCode(context: Context, input: Input<'signInWithCode'>) {

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { createPlatformServices } from './src/adapters/platform-services';
 import { registerApp } from './src/root';
 
-registerApp({});
+registerApp(createPlatformServices());

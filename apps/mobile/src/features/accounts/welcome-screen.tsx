@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeRefusal } from '../../api/error-messages';
 import { useSession, type SessionEndReason } from '../../api/session';
+import { useServices } from '../../services';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Envelope } from '../styles/envelope';
+import { AppleSignInButton } from './apple-sign-in-button';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 import { EntryLayout } from './entry-layout';
@@ -53,6 +55,7 @@ function Introduction() {
 }
 
 export function WelcomeScreen() {
+  const { appleSignIn } = useServices();
   const [{ email, attemptId }, setAttempt] = useState<{ email: string; attemptId?: string }>({
     email: '',
   });
@@ -73,7 +76,10 @@ export function WelcomeScreen() {
     <EntryLayout>
       <Introduction />
       {endMessage !== null && <Notice message={endMessage} />}
-      <EmailForm initialEmail={email} onRequested={setAttempt} />
+      <Column>
+        <EmailForm initialEmail={email} onRequested={setAttempt} />
+        {appleSignIn && <AppleSignInButton appleSignIn={appleSignIn} />}
+      </Column>
       <PolicyLinks />
     </EntryLayout>
   );

@@ -6,7 +6,9 @@ export interface TopicInput {
   bio: string;
 }
 
+/** Each method resolves to three suggestions, and rejects on any failure or once `signal` aborts. */
 export interface TopicEngine {
+  /** Shown to members on the consent screen. */
   providerName: string;
   suggestTopics(input: TopicInput, signal: AbortSignal): Promise<{ topics: string[] }>;
   suggestOpeningLines(input: TopicInput, signal: AbortSignal): Promise<{ lines: string[] }>;

@@ -1,4 +1,5 @@
 export * from './age';
+export * from './art';
 export * from './catalogues/catalogue';
 export * from './catalogues/countries';
 export * from './catalogues/interests';

@@ -1,20 +1,62 @@
-import type { EnvelopeId } from '@penpal/contract';
-import Svg, { Path, Rect } from 'react-native-svg';
+import {
+  addressArea,
+  drawEnvelope,
+  envelopeArt,
+  envelopeSize,
+  type EnvelopeId,
+} from '@penpal/contract';
+import { useMemo } from 'react';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { Text } from '../../ui/text';
+import { fonts, paperShadow } from '../../ui/theme';
+import { Artwork } from './artwork';
+import { Postmark, type PostmarkDetails } from './postmark';
 
-interface EnvelopeProps {
+export interface EnvelopeProps {
   envelopeId: EnvelopeId;
   width: number;
   /** The name written on the envelope. */
   addressee?: string;
-  postmark?: { country: string | null; sentAt: string };
+  postmark?: PostmarkDetails;
+}
+
+const longNameLength = 14;
+
+const styles = StyleSheet.create({
+  envelope: { boxShadow: paperShadow, pointerEvents: 'none' },
+  addressee: { position: 'absolute', fontFamily: fonts.letterItalic },
+});
+
+function getAddresseeLayout(addressee: string, scale: number): TextStyle {
+  return {
+    left: addressArea.x * scale,
+    top: addressArea.y * scale,
+    width: addressArea.width * scale,
+    lineHeight: addressArea.height * scale,
+    fontSize: (addressee.length > longNameLength ? 11.5 : 17) * scale,
+  };
 }
 
 /** A sealed envelope. Decorative: the control around it carries the accessible name. */
-export function Envelope({ envelopeId, width }: EnvelopeProps) {
+export function Envelope({ envelopeId, width, addressee, postmark }: EnvelopeProps) {
+  const { paper, labelColor = paper, ink } = envelopeArt[envelopeId];
+  const svg = useMemo(() => drawEnvelope(envelopeId), [envelopeId]);
+  const scale = width / envelopeSize.width;
+  const size = { width, height: envelopeSize.height * scale };
   return (
-    <Svg aria-hidden width={width} height={width * 0.64} viewBox="0 0 100 64">
-      <Rect width={100} height={64} fill={envelopeId === 'kraft' ? '#C9A677' : '#F7F1E3'} />
-      <Path d="M0 0 50 36 100 0" fill="none" stroke="#857C6C" strokeWidth={0.4} />
-    </Svg>
+    <View aria-hidden style={[styles.envelope, size, { backgroundColor: labelColor }]}>
+      <Artwork svg={svg} {...size} />
+      {postmark && <Postmark {...postmark} color={ink} />}
+      {addressee !== undefined && (
+        <Text
+          isCentered
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.addressee, getAddresseeLayout(addressee, scale), { color: ink }]}
+        >
+          {addressee}
+        </Text>
+      )}
+    </View>
   );
 }

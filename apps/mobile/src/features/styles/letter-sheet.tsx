@@ -1,4 +1,4 @@
-import type { MemberSummary, StationeryId } from '@penpal/contract';
+import { stationeryArt, type MemberSummary, type StationeryId } from '@penpal/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { getCountryName } from '../../ui/catalogue-names';
@@ -20,7 +20,8 @@ const { lineHeight } = typography.letter;
 
 const styles = StyleSheet.create({
   dateline: { lineHeight, marginBottom: lineHeight, textAlign: 'right' },
-  signature: { fontFamily: fonts.letterItalic, marginTop: lineHeight, textAlign: 'right' },
+  signature: { marginTop: lineHeight, textAlign: 'right' },
+  handwritten: { fontFamily: fonts.letterItalic },
 });
 
 /** A sheet of stationery with a dateline above the body and a signature below it. */
@@ -31,6 +32,7 @@ export function LetterSheet({
   children,
   style,
 }: LetterSheetProps) {
+  const { isTypewritten } = stationeryArt[stationeryId];
   const date = formatDate(writtenAt);
   return (
     <Stationery stationeryId={stationeryId} style={style}>
@@ -38,7 +40,11 @@ export function LetterSheet({
         {sender.country ? `${getCountryName(sender.country)}, ${date}` : date}
       </Text>
       {children}
-      <Text style={[getInkStyle(stationeryId), styles.signature]}>{sender.displayName}</Text>
+      <Text
+        style={[getInkStyle(stationeryId), styles.signature, !isTypewritten && styles.handwritten]}
+      >
+        {sender.displayName}
+      </Text>
     </Stationery>
   );
 }

@@ -1,8 +1,18 @@
-import type { MemberSummary } from '@penpal/contract';
-import { Image, View } from 'react-native';
+import {
+  drawPortraitStamp,
+  formerMemberStampColor,
+  getMonogram,
+  getStampColor,
+  stampBorder,
+  stampPaper,
+  stampSize,
+  type MemberSummary,
+} from '@penpal/contract';
+import { Image, StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../api/server-url';
 import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
+import { fonts } from '../../ui/theme';
+import { Artwork } from './artwork';
 
 interface StampProps {
   /** `photoUrl` is a path on the server, or the URI of a photo that is not uploaded yet. */
@@ -10,28 +20,37 @@ interface StampProps {
   width: number;
 }
 
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', justifyContent: 'center', overflow: 'hidden' },
+  monogram: { fontFamily: fonts.heading, color: stampPaper, userSelect: 'none' },
+});
+
 /** A member's portrait. Decorative: their name always stands beside it. */
 export function Stamp({ member, width }: StampProps) {
-  const { photoUrl } = member;
-  const size = { width, height: width * 1.2 };
+  const { photoUrl, isFormer } = member;
+  const scale = width / stampSize.width;
+  const size = { width, height: stampSize.height * scale };
+  const monogram = isFormer ? null : getMonogram(member.displayName);
+  const color = isFormer ? formerMemberStampColor : getStampColor(member.id);
   return (
-    <View
-      aria-hidden
-      style={[
-        size,
-        { alignItems: 'center', justifyContent: 'center', backgroundColor: useColors().airmail },
-      ]}
-    >
-      {photoUrl ? (
-        <Image
-          source={{ uri: photoUrl.startsWith('/') ? serverUrl + photoUrl : photoUrl }}
-          style={size}
-        />
-      ) : (
-        <Text variant="title" color="paper">
-          {[...member.displayName][0]}
+    <View aria-hidden style={size}>
+      <Artwork svg={drawPortraitStamp(color, monogram === null)} {...size} />
+      <View style={[styles.picture, { inset: stampBorder * scale }]}>
+        <Text
+          isCentered
+          allowFontScaling={false}
+          style={[styles.monogram, { fontSize: 22 * scale, lineHeight: 36 * scale }]}
+        >
+          {monogram}
         </Text>
-      )}
+        {/* The monogram stays underneath, and shows until the photo has loaded. */}
+        {photoUrl && (
+          <Image
+            source={{ uri: photoUrl.startsWith('/') ? serverUrl + photoUrl : photoUrl }}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </View>
   );
 }

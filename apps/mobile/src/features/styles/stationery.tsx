@@ -1,21 +1,25 @@
-import type { StationeryId } from '@penpal/contract';
+import { sideMarginRatio, stationeryArt, type StationeryId } from '@penpal/contract';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
-import { paperShadow, radius, space, typography } from '../../ui/theme';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { fonts, paperShadow, radius, typography } from '../../ui/theme';
+import { StationeryBackdrop } from './stationery-backdrop';
 
-const paperColors: Partial<Record<StationeryId, string>> = {
-  onionskin: '#E6EFF5',
-  midnight: '#1B2147',
-};
+const typewriterFont = { fontFamily: fonts.postmark, fontSize: 16.5 };
+
+const styles = StyleSheet.create({
+  sheet: { borderRadius: radius.paper, boxShadow: paperShadow },
+  content: { flexGrow: 1, paddingHorizontal: `${sideMarginRatio * 100}%` },
+});
 
 /** The typeface and ink for writing on a stationery. */
 export function getInkStyle(stationeryId: StationeryId): TextStyle & { color: string } {
-  return { ...typography.letter, color: stationeryId === 'midnight' ? '#ECE5D6' : '#1F2A3C' };
+  const { ink, isTypewritten } = stationeryArt[stationeryId];
+  return { ...typography.letter, ...(isTypewritten && typewriterFont), color: ink };
 }
 
 /** A lighter ink for datelines and placeholders, still at 4.5:1 against the paper. */
 export function getFaintInkColor(stationeryId: StationeryId): string {
-  return stationeryId === 'midnight' ? '#B3AC9E' : '#5F594F';
+  return stationeryArt[stationeryId].faintInk;
 }
 
 interface StationeryProps {
@@ -26,15 +30,13 @@ interface StationeryProps {
 }
 
 export function Stationery({ stationeryId, children, style }: StationeryProps) {
-  const backgroundColor = paperColors[stationeryId] ?? '#FBF8F1';
+  const { paper, marginTop, marginBottom } = stationeryArt[stationeryId];
   return (
-    <View
-      style={[
-        { backgroundColor, padding: space.xl, borderRadius: radius.paper, boxShadow: paperShadow },
-        style,
-      ]}
-    >
-      {children}
+    <View style={[styles.sheet, { backgroundColor: paper }, style]}>
+      <StationeryBackdrop stationeryId={stationeryId} />
+      <View style={[styles.content, { paddingTop: marginTop, paddingBottom: marginBottom }]}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
 import { registerApp } from '@penpal/mobile/src/root';
+import { sandboxPurchaseProvider } from './sandbox-purchase-provider';
 
-registerApp({});
+registerApp({ purchaseProvider: sandboxPurchaseProvider });

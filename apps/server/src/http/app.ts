@@ -3,6 +3,7 @@ import fastifyCookie from '@fastify/cookie';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { registerApi } from './api';
+import { registerAppLinkRoutes, type AppLinkSettings } from './app-links';
 import { handleError } from './errors';
 import { registerHealthChecks } from './health';
 import { registerPhotoRoute } from './photos';
@@ -17,6 +18,7 @@ export interface AppOptions {
   consoleDirectory?: string;
   /** IP addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
   trustedProxies?: string[];
+  appLinks?: AppLinkSettings;
 }
 
 // Static files are compressed at build time. For other responses, fast gzip is the better trade.
@@ -57,6 +59,7 @@ export function createApp(context: Context, options: AppOptions): FastifyInstanc
   closeConnectionsOnceIdle(app);
 
   registerHealthChecks(app, context);
+  registerAppLinkRoutes(app, options.appLinks ?? {});
   registerPhotoRoute(app, context);
   app.register(async (apiScope) => {
     await apiScope.register(fastifyCompress, compressionOptions);

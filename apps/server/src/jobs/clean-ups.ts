@@ -1,4 +1,6 @@
 import type { Context } from '../context';
+import { deleteExpiredAppleNonces } from '../features/accounts/apple-nonces';
+import { eraseExpiredEvidence } from '../features/safety/erase-expired-evidence';
 import {
   deleteExpiredAccountRows,
   deleteExpiredMemberRows,
@@ -11,6 +13,8 @@ const cleanUps: ((context: Context) => Promise<unknown>)[] = [
   deleteExpiredMemberRows,
   deleteExpiredRateLimits,
   deleteFailedJobs,
+  deleteExpiredAppleNonces,
+  eraseExpiredEvidence,
 ];
 
 /** Runs hourly, on one server. A clean-up that fails does not stop the others. */

@@ -19,6 +19,8 @@ ${ideasProviderName ? ideasTerms : ''}</p>
   <li>Apple handles refunds. A refund ends the Premium that it paid for.</li>
   <li>A subscription belongs to one Pen Pal Letter account at a time.</li>
   <li>When Premium ends, you keep every letter in the style it was sent in.</li>
+  <li><a href="https://www.apple.com/legal/internet-services/itunes/dev/stdeula/">Apple's standard
+  licence agreement</a> also applies to the iPhone app.</li>
 </ul>`;
 }
 

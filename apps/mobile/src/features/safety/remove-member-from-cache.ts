@@ -1,0 +1,29 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+import { updateCachedPages, updateCachedResponses } from '../../api/queries';
+
+function mentionsMember(query: Query, memberId: string): boolean {
+  return JSON.stringify([query.queryKey, query.state.data]).includes(memberId);
+}
+
+/** Removes a blocked member from every cached response, and so from the screen and the device. */
+export async function removeMemberFromCache(queryClient: QueryClient, memberId: string) {
+  // A response to a request from before the block would bring the member back.
+  await queryClient.cancelQueries();
+
+  // Lists are filtered, so that they keep their scroll position and stay readable offline.
+  updateCachedPages(queryClient, 'listPosts', {}, (page) => ({
+    ...page,
+    items: page.items.filter((post) => post.author.id !== memberId),
+  }));
+  updateCachedPages(queryClient, 'listMailbox', {}, (page) => ({
+    ...page,
+    items: page.items.filter((connection) => connection.member.id !== memberId),
+  }));
+  updateCachedResponses(queryClient, 'listPicks', {}, (picks) => ({
+    ...picks,
+    items: picks.items.filter((pick) => pick.id !== memberId),
+  }));
+
+  void queryClient.resetQueries({ predicate: (query) => mentionsMember(query, memberId) });
+  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+}

@@ -13,3 +13,4 @@ export * from './limits';
 export * from './refusals';
 export * from './schemas';
 export * from './text';
+export * from './search';

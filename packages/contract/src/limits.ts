@@ -10,11 +10,14 @@ export const limits = {
   reportNote: { min: 0, max: 300 },
   appealText: { min: 1, max: 1000 },
   privateNote: { min: 0, max: 2000 },
+  searchText: { min: 1, max: 100 },
 
   interests: { min: 1, max: 5 },
   maxLanguages: 8,
   maxPostTags: 3,
   maxRequestCap: 100,
+  maxAwayDays: 365,
+  maxDrafts: 500,
 
   picksPerDay: 5,
   pickInactivityDays: 30,

@@ -42,6 +42,7 @@ export const refusalKinds = {
   request_wait: 'forbidden',
   connection_changed: 'conflict',
   pasted_opener: 'conflict',
+  draft_limit: 'conflict',
   quota_exceeded: 'payment_required',
   send_rate_limit: 'rate_limited',
   post_limit: 'rate_limited',

@@ -72,6 +72,7 @@ const messagesByCode: Record<RefusalCode, string | ((details: RefusalDetails) =>
     `You can write to them again ${retryAt ? `on ${formatDay(retryAt)}` : 'later'}.`,
   connection_changed: 'This changed a moment ago. Here is how it stands now.',
   pasted_opener: 'You have sent nearly the same first letter to other people.',
+  draft_limit: `You have ${limits.maxDrafts} drafts. Newer ones stay on this device until you send or discard some.`,
   quota_exceeded: (details) =>
     `You've sent today's ${limits.freeLettersPerDay} free letters. ${describeRetry(details)}`,
   send_rate_limit: `That's ${limits.sends.count} letters in a minute. Wait a moment, then send again.`,

@@ -20,6 +20,11 @@ export function encodeCursor(time: Date, id: string): string {
   return `${time.getTime()}_${id}`;
 }
 
+/** A cursor for a newest-first list whose page starts with the rows at `time`. */
+export function encodeCursorAt(time: Date): string {
+  return encodeCursor(new Date(time.getTime() + 1), nilId);
+}
+
 /** Without `cursor`, returns a key before every row, so that all pages share one statement. */
 export function decodeCursor(
   cursor: string | undefined,
@@ -51,9 +56,10 @@ export function buildPage<Row extends { id: string }, Item>(
   rows: Row[],
   getSortTime: (row: Row) => Date,
   toItem: (row: Row) => Item,
+  pageSize: number = limits.pageSize,
 ): Page<Item> {
-  const pageRows = rows.slice(0, limits.pageSize);
-  const lastRow = rows.length > limits.pageSize ? pageRows.at(-1) : undefined;
+  const pageRows = rows.slice(0, pageSize);
+  const lastRow = rows.length > pageSize ? pageRows.at(-1) : undefined;
   return {
     items: pageRows.map((row) => toItem(row)),
     nextCursor: lastRow ? encodeCursor(getSortTime(lastRow), lastRow.id) : null,

@@ -85,3 +85,13 @@ test('mailbox pages hold each connection once', async () => {
     results.map(({ connection }) => connection.id).sort(),
   );
 });
+
+test('Your turn lists unanswered pen pals, longest waiting first', async () => {
+  const [viewer, first, answered, last] = await createMembers(server, 4);
+  const firstId = await connectMembers(first, viewer);
+  await connectMembers(answered, viewer);
+  const lastId = await connectMembers(last, viewer);
+  await sendLetter(viewer, answered);
+
+  expect(await listConnectionIds(viewer, 'your-turn')).toEqual([firstId, lastId]);
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { foldText } from '@penpal/contract';
 import { Factory } from 'fishery';
 import { createMembers } from './members';
 import type { TestServer } from './test-server';
@@ -44,6 +45,7 @@ export async function insertLetters(
       senderId: sender.id,
       recipientId: recipient.id,
       body,
+      searchText: foldText(body),
       stationeryId: 'cotton',
       envelopeId: 'plain-wove',
       createdAt,

@@ -11,9 +11,9 @@ export function createTestDatabaseName() {
 /** Global setup for Vitest and Playwright: migrates the database that each test server clones. */
 export default async function createTemplateDatabase() {
   const name = createTestDatabaseName();
-  const { db } = connectDatabase(await createDatabase(name), pino());
+  const { db, pool } = connectDatabase(await createDatabase(name), pino());
   try {
-    await migrateDatabase(db);
+    await migrateDatabase(db, pool);
   } finally {
     await db.destroy();
   }

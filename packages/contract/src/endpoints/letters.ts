@@ -33,7 +33,23 @@ export const writingRefusalSchema = z.enum([
 ]);
 export type WritingRefusal = z.infer<typeof writingRefusalSchema>;
 
-export const letterSchema = z.object({
+const cautionSchema = z.enum(['payment', 'link', 'phone', 'handle']);
+export type Caution = z.infer<typeof cautionSchema>;
+
+/** What a reader should know before trusting a letter. Only its recipient gets `cautions`. */
+const letterLabelsSchema = z.object({
+  cautions: z.array(cautionSchema),
+  isAlsoSentToOthers: z.boolean(),
+});
+export type LetterLabels = z.infer<typeof letterLabelsSchema>;
+
+const paceSchema = z.enum(['at-once', 'overnight', 'three-days', 'week']);
+export type Pace = z.infer<typeof paceSchema>;
+
+const farewellNoteIdSchema = z.enum(['thank-you', 'no-time', 'not-a-match']);
+export type FarewellNoteId = z.infer<typeof farewellNoteIdSchema>;
+
+export const letterSchema = letterLabelsSchema.extend({
   id: z.string(),
   connectionId: z.string(),
   senderId: z.string(),
@@ -52,7 +68,15 @@ export type Letter = z.infer<typeof letterSchema>;
 const connectionStateSchema = z.enum(['pending', 'accepted', 'declined', 'closed']);
 export type ConnectionState = z.infer<typeof connectionStateSchema>;
 
-const connectionActionSchema = z.enum(['accept', 'decline', 'withdraw', 'reply', 'view_profile']);
+const connectionActionSchema = z.enum([
+  'accept',
+  'decline',
+  'withdraw',
+  'reply',
+  'change_pace',
+  'end',
+  'view_profile',
+]);
 export type ConnectionAction = z.infer<typeof connectionActionSchema>;
 
 export const connectionSchema = z.object({
@@ -69,8 +93,8 @@ export const connectionSchema = z.object({
   /** When the viewer may send this member a new request. */
   waitUntil: timestampSchema.nullable(),
   unreadCount: z.number(),
-  lastLetter: z
-    .object({
+  lastLetter: letterLabelsSchema
+    .extend({
       id: z.string(),
       isMine: z.boolean(),
       /** Null while the letter is in transit. */
@@ -79,13 +103,20 @@ export const connectionSchema = z.object({
       arrivesAt: timestampSchema,
     })
     .nullable(),
+  pace: paceSchema,
+  paceProposal: z.object({ pace: paceSchema, isMine: z.boolean() }).nullable(),
+  farewell: z.object({ noteId: farewellNoteIdSchema.nullable(), isMine: z.boolean() }).nullable(),
+  /** The pen pal's return date, as YYYY-MM-DD. */
+  awayUntil: z.string().nullable(),
+  /** Moderators have suspended this member for scamming. */
+  hasScamWarning: z.boolean(),
   actions: z.array(connectionActionSchema),
   /** The restriction that stops writing in this connection, if any. */
   writingRefusal: writingRefusalSchema.nullable(),
 });
 export type Connection = z.infer<typeof connectionSchema>;
 
-export const mailboxSegments = ['requests', 'pen-pals', 'sent', 'past'] as const;
+export const mailboxSegments = ['requests', 'pen-pals', 'your-turn', 'sent', 'past'] as const;
 export type MailboxSegment = (typeof mailboxSegments)[number];
 
 const connectionChange = {
@@ -106,6 +137,8 @@ export const letterEndpoints = {
       body: createTextSchema(limits.letterBody),
       stationeryId: stationeryIdSchema.default(defaultStationeryId),
       envelopeId: envelopeIdSchema.default(defaultEnvelopeId),
+      /** Refuse a pasted opener with `pasted_opener`, where the default is to send it labelled. */
+      shouldWarnIfPasted: z.boolean().default(false),
     }),
     output: z.object({ letter: letterSchema, connection: connectionSchema, quota: quotaSchema }),
   },
@@ -119,6 +152,17 @@ export const letterEndpoints = {
   acceptRequest: { ...connectionChange, path: '/connections/:id/accept' },
   declineRequest: { ...connectionChange, path: '/connections/:id/decline' },
   withdrawRequest: { ...connectionChange, path: '/connections/:id/withdraw' },
+  endCorrespondence: {
+    ...connectionChange,
+    path: '/connections/:id/end',
+    input: z.object({ id: idSchema, noteId: farewellNoteIdSchema.nullable().default(null) }),
+  },
+  /** Proposes a pace, agrees to the one proposed, or, given the current pace, drops the proposal. */
+  choosePace: {
+    ...connectionChange,
+    path: '/connections/:id/pace',
+    input: z.object({ id: idSchema, pace: paceSchema }),
+  },
   listMailbox: {
     method: 'GET',
     path: '/connections',

@@ -1,1 +1,13 @@
-export type DeskTables = Record<never, never>;
+import type { Draft } from '@penpal/contract';
+
+export interface DeskTables {
+  drafts: Draft & {
+    memberId: string;
+    createdAt: Date;
+  };
+  notes: {
+    memberId: string;
+    penPalId: string;
+    text: string;
+  };
+}

@@ -1,4 +1,11 @@
-import type { ConnectionState, EnvelopeId, StationeryId } from '@penpal/contract';
+import type {
+  Caution,
+  ConnectionState,
+  EnvelopeId,
+  FarewellNoteId,
+  Pace,
+  StationeryId,
+} from '@penpal/contract';
 import type { Generated } from 'kysely';
 
 export type EndReason = 'declined' | 'withdrawn' | 'farewell' | 'blocked' | 'deleted';
@@ -15,6 +22,10 @@ export interface LetterTables {
     endedAt: Date | null;
     endReason: EndReason | null;
     endedById: string | null;
+    farewellNoteId: FarewellNoteId | null;
+    pace: Generated<Pace>;
+    proposedPace: Pace | null;
+    paceProposerId: string | null;
   };
   letters: {
     id: string;
@@ -22,6 +33,10 @@ export interface LetterTables {
     senderId: string;
     recipientId: string;
     body: string;
+    searchText: string;
+    isRequest: Generated<boolean>;
+    isAlsoSentToOthers: Generated<boolean>;
+    cautions: Generated<Caution[]>;
     stationeryId: StationeryId;
     envelopeId: EnvelopeId;
     state: Generated<'sent' | 'hidden'>;

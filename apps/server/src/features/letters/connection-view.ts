@@ -8,11 +8,17 @@ import type { Viewer } from '../members/viewer';
 import {
   selectLettersOfConnection,
   selectRestrictionKinds,
+  selectVisibleAwayDate,
   selectVisibleConnections,
 } from '../members/visibility';
 import { findRestrictionRefusal } from './writing-rules';
 
 const previewLength = 160;
+
+const hasScamWarning = sql<boolean>`(
+  select count(*) > 0 from restrictions
+  where restrictions.member_id = members.id and restrictions.lifted_at is null and is_scam
+)`;
 
 export interface ViewerAtTime {
   viewerId: string;
@@ -44,6 +50,13 @@ export function selectConnectionRows(db: Database, parameters: QueryParameters<V
       'connection.lastLetterAt',
       'connection.endedAt',
       'connection.endReason',
+      'connection.endedById',
+      'connection.farewellNoteId',
+      'connection.pace',
+      'connection.proposedPace',
+      'connection.paceProposerId',
+      'lastLetter.cautions',
+      'lastLetter.isAlsoSentToOthers',
       'lastLetter.id as lastLetterId',
       'lastLetter.isMine as isLastLetterMine',
       'lastLetter.envelopeId as lastEnvelopeId',
@@ -53,6 +66,8 @@ export function selectConnectionRows(db: Database, parameters: QueryParameters<V
       selectMemberSummary(viewerId).as('member'),
       selectRestrictionKinds(sql.ref('members.id')).as('memberRestrictions'),
       selectWaitEnd(parameters).as('waitUntil'),
+      selectVisibleAwayDate(viewerId, now).as('awayUntil'),
+      hasScamWarning.as('hasScamWarning'),
     ]);
 }
 
@@ -62,7 +77,8 @@ function listActions(row: ConnectionRow, canWrite: boolean): ConnectionAction[] 
   const actions: ConnectionAction[] = [];
   if (row.state === 'pending' && !row.isRequester && canWrite) actions.push('accept');
   if (row.state === 'pending') actions.push(row.isRequester ? 'withdraw' : 'decline');
-  if (row.state === 'accepted' && canWrite) actions.push('reply');
+  if (row.state === 'accepted' && canWrite) actions.push('reply', 'change_pace');
+  if (row.state === 'accepted') actions.push('end');
 
   const isProfileHidden = row.memberRestrictions.some((kind) => kind !== 'underage_review');
   if (!row.member.isFormer && !isProfileHidden) actions.push('view_profile');
@@ -75,6 +91,8 @@ function toLastLetter(row: ConnectionRow): Connection['lastLetter'] {
     id: row.lastLetterId,
     isMine: row.isLastLetterMine === true,
     preview: row.preview,
+    cautions: row.cautions ?? [],
+    isAlsoSentToOthers: row.isAlsoSentToOthers === true,
     envelopeId: row.lastEnvelopeId,
     arrivesAt: row.lastLetterArrivesAt.toISOString(),
   };
@@ -98,6 +116,17 @@ export function toConnection(row: ConnectionRow, viewer: Viewer): Connection {
     waitUntil: row.waitUntil?.toISOString() ?? null,
     unreadCount: row.unreadCount,
     lastLetter: toLastLetter(row),
+    pace: row.pace,
+    paceProposal: row.proposedPace && {
+      pace: row.proposedPace,
+      isMine: row.paceProposerId === viewer.id,
+    },
+    farewell:
+      row.endReason === 'farewell'
+        ? { noteId: row.farewellNoteId, isMine: row.endedById === viewer.id }
+        : null,
+    awayUntil: row.awayUntil,
+    hasScamWarning: row.hasScamWarning,
     actions: listActions(row, writingRefusal === null),
     writingRefusal,
   };

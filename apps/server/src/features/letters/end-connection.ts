@@ -1,4 +1,4 @@
-import { limits } from '@penpal/contract';
+import { limits, type FarewellNoteId } from '@penpal/contract';
 import { addHours, subHours } from 'date-fns';
 import type { Database } from '../../db/connection';
 import type { EndReason } from '../../db/tables/letters';
@@ -12,6 +12,7 @@ interface Ending {
   actorId: string;
   otherId: string;
   reason: Exclude<EndReason, 'deleted'>;
+  farewellNoteId?: FarewellNoteId | null;
   now: Date;
 }
 
@@ -61,6 +62,7 @@ export async function endOpenConnection(transaction: Database, ending: Ending): 
       endedAt: now,
       endReason,
       endedById: actorId,
+      farewellNoteId: ending.farewellNoteId,
     })
     .where('id', '=', connection.id)
     .execute();

@@ -4,6 +4,21 @@ import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
 import { selectVisibleLetters } from '../members/visibility';
 import type { ViewerAtTime } from './connection-view';
 
+export const letterColumns = [
+  'letter.id',
+  'letter.connectionId',
+  'letter.senderId',
+  'letter.isMine',
+  'letter.body',
+  'letter.stationeryId',
+  'letter.envelopeId',
+  'letter.createdAt',
+  'letter.arrivesAt',
+  'letter.isUnread',
+  'letter.cautions',
+  'letter.isAlsoSentToOthers',
+] as const;
+
 type LetterRow = Omit<Letter, 'createdAt' | 'arrivesAt'> & { createdAt: Date; arrivesAt: Date };
 
 export function toLetter(row: LetterRow): Letter {
@@ -12,7 +27,7 @@ export function toLetter(row: LetterRow): Letter {
 
 const queryLetter = prepareQuery(
   (db, { viewerId, now, letterId }: QueryParameters<ViewerAtTime & { letterId: string }>) =>
-    selectVisibleLetters(db, viewerId, now).selectAll('letter').where('letter.id', '=', letterId),
+    selectVisibleLetters(db, viewerId, now).select(letterColumns).where('letter.id', '=', letterId),
 );
 
 export async function readLetter(

@@ -1,7 +1,14 @@
 import type { Input, MailboxSegment } from '@penpal/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
-import { buildPage, decodeCursor, isAfterCursor, pageRowLimit, type Cursor } from '../../db/paging';
+import {
+  buildPage,
+  decodeCursor,
+  isAfterCursor,
+  pageRowLimit,
+  type Cursor,
+  type SortDirection,
+} from '../../db/paging';
 import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
 import type { Viewer } from '../members/viewer';
 import { selectVisibleConnections, selectVisibleLetters } from '../members/visibility';
@@ -9,34 +16,39 @@ import { selectConnectionRows, toConnection, type ViewerAtTime } from './connect
 
 const isIncomingRequest = sql<SqlBool>`connection.state = 'pending' and not connection.is_requester`;
 const isAccepted = sql<SqlBool>`connection.state = 'accepted'`;
+const isViewersTurn = sql<SqlBool>`${isAccepted}
+  and not last_letter.is_mine and last_letter.body is not null`;
 const isOutgoing = sql<SqlBool>`connection.is_requester`;
 // An outgoing request that was never accepted is listed under Sent alone.
 const isPast = sql<SqlBool>`connection.ended_at is not null
   and (connection.accepted_at is not null or not connection.is_requester)`;
 
-function prepareSegmentQuery(isInSegment: Expression<SqlBool>) {
-  return prepareQuery((db, parameters: QueryParameters<ViewerAtTime & Cursor>) =>
+function prepareSegmentQuery(isInSegment: Expression<SqlBool>, direction: SortDirection = 'desc') {
+  const queryRows = prepareQuery((db, parameters: QueryParameters<ViewerAtTime & Cursor>) =>
     selectConnectionRows(db, parameters)
       .where(isInSegment)
-      .where(isAfterCursor('connection.lastLetterAt', 'connection.id', parameters))
-      .orderBy('connection.lastLetterAt', 'desc')
-      .orderBy('connection.id', 'desc')
+      .where(isAfterCursor('connection.lastLetterAt', 'connection.id', parameters, direction))
+      .orderBy('connection.lastLetterAt', direction)
+      .orderBy('connection.id', direction)
       .limit(pageRowLimit),
   );
+  return { queryRows, direction };
 }
 
 const queriesBySegment = {
   requests: prepareSegmentQuery(isIncomingRequest),
   'pen-pals': prepareSegmentQuery(isAccepted),
+  'your-turn': prepareSegmentQuery(isViewersTurn, 'asc'),
   sent: prepareSegmentQuery(isOutgoing),
   past: prepareSegmentQuery(isPast),
 } satisfies Record<MailboxSegment, unknown>;
 
 export async function listMailbox(context: Context, viewer: Viewer, input: Input<'listMailbox'>) {
-  const rows = await queriesBySegment[input.segment](context.db, {
+  const { queryRows, direction } = queriesBySegment[input.segment];
+  const rows = await queryRows(context.db, {
     viewerId: viewer.id,
     now: context.clock.now(),
-    ...decodeCursor(input.cursor),
+    ...decodeCursor(input.cursor, direction),
   });
   return buildPage(
     rows,

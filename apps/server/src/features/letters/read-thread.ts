@@ -5,12 +5,12 @@ import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
 import type { Viewer } from '../members/viewer';
 import { selectLettersOfConnection } from '../members/visibility';
 import { readConnection, type ViewerAtTime } from './connection-view';
-import { toLetter } from './letter-view';
+import { letterColumns, toLetter } from './letter-view';
 
 const queryLetters = prepareQuery(
   (db, parameters: QueryParameters<ViewerAtTime & Cursor & { connectionId: string }>) =>
     selectLettersOfConnection(db, parameters.connectionId, parameters.viewerId, parameters.now)
-      .selectAll()
+      .select(letterColumns)
       .where(isAfterCursor('letter.createdAt', 'letter.id', parameters))
       .orderBy('letter.createdAt', 'desc')
       .orderBy('letter.id', 'desc')

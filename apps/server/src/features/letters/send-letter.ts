@@ -7,6 +7,7 @@ import type { Viewer } from '../members/viewer';
 import { saveScreeningResult, screenText } from '../screening/screen-text';
 import { checkSend } from './check-send';
 import { readConnection } from './connection-view';
+import { labelLetter } from './label-letter';
 import { readLetter } from './letter-view';
 import { readQuota, spendQuota } from './quota';
 import { storeLetter } from './store-letter';
@@ -51,7 +52,11 @@ async function sendNewLetter(context: Context, viewer: Viewer, input: SendInput)
     await lockMembers(transaction, [viewer.id, input.recipientId]);
     const now = context.clock.now();
     const openConnection = await checkSend(transaction, viewer, input, now);
-    await storeLetter(transaction, { senderId: viewer.id, input, openConnection, now });
+    const letter = { senderId: viewer.id, input, openConnection, now };
+    const labels = await labelLetter(transaction, letter);
+    if (labels.isAlsoSentToOthers && input.shouldWarnIfPasted) throw new Refusal('pasted_opener');
+
+    await storeLetter(transaction, letter, labels);
     await spendQuota(transaction, viewer, now);
     await saveScreeningResult(transaction, screeningResult);
     return readSendResult(transaction, viewer, input.id, now);

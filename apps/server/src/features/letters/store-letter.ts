@@ -1,26 +1,21 @@
-import { Refusal, type Input } from '@penpal/contract';
+import { foldText, Refusal, type LetterLabels } from '@penpal/contract';
 import type { Database } from '../../db/connection';
-import type { OpenConnection } from './writing-rules';
+import type { NewLetter } from './label-letter';
+import { getArrivalTime } from './pace';
 
-interface NewLetter {
-  senderId: string;
-  input: Input<'sendLetter'>;
-  /** Null for a request. */
-  openConnection: OpenConnection | null;
-  now: Date;
-}
-
-async function upsertConnection(transaction: Database, letter: NewLetter): Promise<string> {
-  const { senderId, input, openConnection, now } = letter;
+function upsertConnection(
+  transaction: Database,
+  { senderId, input, openConnection, now }: NewLetter,
+) {
   if (openConnection) {
-    await transaction
+    return transaction
       .updateTable('connections')
       .set({ lastLetterAt: now })
       .where('id', '=', openConnection.id)
-      .execute();
-    return openConnection.id;
+      .returning(['id', 'pace'])
+      .executeTakeFirstOrThrow();
   }
-  const { id } = await transaction
+  return transaction
     .insertInto('connections')
     .values({
       requesterId: senderId,
@@ -29,28 +24,31 @@ async function upsertConnection(transaction: Database, letter: NewLetter): Promi
       createdAt: now,
       lastLetterAt: now,
     })
-    .returning('id')
+    .returning(['id', 'pace'])
     .executeTakeFirstOrThrow();
-  return id;
 }
 
 /** Writes the letter and its connection. The caller holds the pair lock and has run `checkSend`. */
-export async function storeLetter(transaction: Database, letter: NewLetter): Promise<void> {
+export async function storeLetter(transaction: Database, letter: NewLetter, labels: LetterLabels) {
   const { senderId, input, now } = letter;
-  await transaction
+  const connection = await upsertConnection(transaction, letter);
+  return transaction
     .insertInto('letters')
     .values({
+      ...labels,
       id: input.id,
-      connectionId: await upsertConnection(transaction, letter),
+      connectionId: connection.id,
       senderId,
       recipientId: input.recipientId,
       body: input.body,
+      searchText: foldText(input.body),
+      isRequest: letter.openConnection === null,
       stationeryId: input.stationeryId,
       envelopeId: input.envelopeId,
       createdAt: now,
-      arrivesAt: now,
+      arrivesAt: getArrivalTime(connection.pace, now),
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
+    .returning(['id as letterId', 'arrivesAt'])
     .executeTakeFirstOrThrow(() => new Refusal('id_conflict'));
 }

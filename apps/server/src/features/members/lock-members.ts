@@ -1,3 +1,4 @@
+import { Refusal } from '@penpal/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connection';
 
@@ -9,4 +10,15 @@ export async function lockMembers(transaction: Database, memberIds: string[]): P
   await sql`
     select from members where id = any(${memberIds}::uuid[]) order by id for no key update
   `.execute(transaction);
+}
+
+/** Locks one member for a write to their own data, which must not outlive their deletion. */
+export async function lockLiveMember(transaction: Database, memberId: string): Promise<void> {
+  await transaction
+    .selectFrom('members')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal('session_ended'));
 }

@@ -3,29 +3,34 @@ import { Refusal, type Input } from '@penpal/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { encodePhoto } from './encode-photo';
+import { lockLiveMember } from './lock-members';
 import { photoPathPrefix } from './member-summary';
 import type { Viewer } from './viewer';
 
 export async function uploadPhoto(context: Context, viewer: Viewer, input: Input<'uploadPhoto'>) {
   if (viewer.restrictions.includes('suspended')) throw new Refusal('account_suspended');
   const jpeg = await encodePhoto(input.bytes);
-  const photoId = randomUUID();
-
-  await context.db.transaction().execute(async (transaction) => {
-    await transaction
-      .updateTable('members')
-      .set({ photoId })
-      .where('id', '=', viewer.id)
-      .where('deletedAt', 'is', null)
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new Refusal('session_ended'));
-    await transaction
-      .insertInto('photos')
-      .values({ memberId: viewer.id, jpeg })
-      .onConflict((conflict) => conflict.column('memberId').doUpdateSet({ jpeg }))
-      .execute();
-  });
+  const photoId = await context.db
+    .transaction()
+    .execute((transaction) => storePhoto(transaction, viewer.id, jpeg));
   return { photoUrl: photoPathPrefix + photoId };
+}
+
+/** Stores the photo under a new id, which it returns. */
+export async function storePhoto(
+  transaction: Database,
+  memberId: string,
+  jpeg: Buffer,
+): Promise<string> {
+  const photoId = randomUUID();
+  await lockLiveMember(transaction, memberId);
+  await transaction.updateTable('members').set({ photoId }).where('id', '=', memberId).execute();
+  await transaction
+    .insertInto('photos')
+    .values({ memberId, jpeg })
+    .onConflict((conflict) => conflict.column('memberId').doUpdateSet({ jpeg }))
+    .execute();
+  return photoId;
 }
 
 export async function deletePhoto(context: Context, viewer: Viewer) {

@@ -34,7 +34,8 @@ export function isTakingRequests(requester: QueryParameters<Requester>) {
   return sql<boolean>`(
     not members.is_requests_paused
     and (members.away_ends_at is null or members.away_ends_at <= ${requester.now})
-    and (not members.requires_shared_language or members.languages && ${requester.viewerLanguages})
+    and (not members.requires_shared_language or members.languages = '{}'
+      or members.languages && ${requester.viewerLanguages})
     and (members.accepted_age_bands = '{}'
       or ${requester.viewerAgeBand} = any(members.accepted_age_bands))
     and (members.request_cap is null or ${pendingRequestCount} < members.request_cap)

@@ -1,5 +1,5 @@
 // Who sees whom. Every member-facing query starts from a function in this file.
-import type { RestrictionKind } from '@penpal/contract';
+import { restrictionKinds, type Caution, type RestrictionKind } from '@penpal/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/connection';
 import type { SqlValue } from '../../db/prepare-query';
@@ -13,19 +13,20 @@ export function isNotBlocked(viewerId: MemberId, memberId: MemberId) {
   )`;
 }
 
-export function hasNoRestriction(memberId: MemberId, kinds: RestrictionKind[]) {
-  return sql<SqlBool>`not exists (
-    select from restrictions
+function selectActiveRestrictions(memberId: MemberId, kinds: readonly RestrictionKind[]) {
+  return sql`
+    select restrictions.kind from restrictions
     where restrictions.member_id = ${memberId} and restrictions.lifted_at is null
-      and restrictions.kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))})
-  )`;
+      and restrictions.kind in (${sql.join(kinds.map((kind) => sql.lit(kind)))})`;
 }
 
+export function hasNoRestriction(memberId: MemberId, kinds: RestrictionKind[]) {
+  return sql<SqlBool>`not exists (${selectActiveRestrictions(memberId, kinds)})`;
+}
+
+/** The restrictions on the member as a whole. A kind appears once for each cause. */
 export function selectRestrictionKinds(memberId: MemberId) {
-  return sql<RestrictionKind[]>`array(
-    select distinct restrictions.kind from restrictions
-    where restrictions.member_id = ${memberId} and restrictions.lifted_at is null
-  )`;
+  return sql<RestrictionKind[]>`array(${selectActiveRestrictions(memberId, restrictionKinds)})`;
 }
 
 /** Whether the profile in the query's `members` row is shown to anyone besides its owner. */
@@ -130,7 +131,12 @@ export function selectLettersOfConnection(
       'letters.envelopeId',
       'letters.createdAt',
       'letters.arrivesAt',
+      'letters.isAlsoSentToOthers',
       sql<string | null>`case when ${hasArrived} then letters.body end`.as('body'),
+      sql<string | null>`case when ${hasArrived} then letters.search_text end`.as('searchText'),
+      sql<Caution[]>`case
+        when letters.recipient_id = ${viewerId} and ${hasArrived} then letters.cautions else '{}'
+      end`.as('cautions'),
       sql<boolean>`letters.sender_id = ${viewerId}`.as('isMine'),
       sql<boolean>`(letters.recipient_id = ${viewerId} and letters.read_at is null
         and ${hasArrived})`.as('isUnread'),

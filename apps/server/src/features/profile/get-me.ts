@@ -34,7 +34,7 @@ export async function readOwnMember(
     isPremium: isPremium(row, now),
     premiumUntil: premiumUntil?.toISOString() ?? null,
     aiConsentAt: row.consentedAt?.toISOString() ?? null,
-    restrictions: row.restrictions,
+    restrictions: [...new Set(row.restrictions)],
     quota: await readQuota(context.db, { ...account, id: memberId, premiumUntil }, now),
   };
 }

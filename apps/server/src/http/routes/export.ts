@@ -1,4 +1,7 @@
 import type { exportEndpoints } from '@penpal/contract';
+import { exportData } from '../../features/export/export-data';
 import type { Handlers } from '../handler';
 
-export const exportHandlers: Handlers<typeof exportEndpoints> = {};
+export const exportHandlers: Handlers<typeof exportEndpoints> = {
+  exportData,
+};

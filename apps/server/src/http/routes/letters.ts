@@ -4,8 +4,10 @@ import {
   declineRequest,
   withdrawRequest,
 } from '../../features/letters/answer-request';
+import { endCorrespondence } from '../../features/letters/end-correspondence';
 import { getMailboxBadges, listMailbox } from '../../features/letters/list-mailbox';
 import { openLetter } from '../../features/letters/open-letter';
+import { choosePace } from '../../features/letters/pace';
 import { readThread } from '../../features/letters/read-thread';
 import { sendLetter } from '../../features/letters/send-letter';
 import type { Handlers } from '../handler';
@@ -17,6 +19,8 @@ export const letterHandlers: Handlers<typeof letterEndpoints> = {
   declineRequest,
   withdrawRequest,
   listMailbox,
+  endCorrespondence,
+  choosePace,
   getMailboxBadges,
   readThread,
 };

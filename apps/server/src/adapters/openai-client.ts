@@ -20,18 +20,23 @@ export function createOpenAiClient({ baseUrl, apiKey }: OpenAiSettings): OpenAI 
   });
 }
 
-function describeFailure(error: unknown, signal: AbortSignal): string {
+function getFailureCode(error: unknown, signal: AbortSignal): string {
   if (signal.aborted) return 'timeout';
-  if (error instanceof APIError) {
-    return error.status ? `HTTP status ${error.status}` : 'connection error';
-  }
-  return 'malformed response';
+  if (error instanceof APIError) return error.status ? `http_${error.status}` : 'connection_error';
+  return 'malformed_response';
 }
 
 /**
- * An error that is safe to log. It has no `cause`, because a provider's error body and a JSON
+ * A failure that is safe to log. It has no `cause`, because a provider's error body and a JSON
  * syntax error can both quote a member's text.
  */
-export function createRedactedError(operation: string, error: unknown, signal: AbortSignal): Error {
-  return new Error(`${operation} failed: ${describeFailure(error, signal)}`);
+export class AiProviderError extends Error {
+  override readonly name = 'AiProviderError';
+  readonly code: string;
+
+  constructor(error: unknown, signal: AbortSignal) {
+    const code = getFailureCode(error, signal);
+    super(`AI provider request failed: ${code}`);
+    this.code = code;
+  }
 }

@@ -1,7 +1,7 @@
 import type { ScreeningCategory } from '@penpal/contract';
 import * as z from 'zod';
 import type { ModerationEngine, ModerationVerdict } from '../services/moderation-engine';
-import { createOpenAiClient, createRedactedError, type OpenAiSettings } from './openai-client';
+import { AiProviderError, createOpenAiClient, type OpenAiSettings } from './openai-client';
 
 // The self-harm, violence and illicit categories are left out, and so is the provider's overall
 // `flagged`: they also match someone who confides what they feel or what was done to them.
@@ -36,7 +36,7 @@ export function createOpenAiModerationEngine(settings: OpenAiSettings): Moderati
         const request = { model: settings.model, input: text };
         return parseVerdict(await client.moderations.create(request, { signal }));
       } catch (error) {
-        throw createRedactedError('moderation request', error, signal);
+        throw new AiProviderError(error, signal);
       }
     },
   };

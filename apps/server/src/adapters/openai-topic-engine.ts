@@ -7,7 +7,7 @@ import {
 import type { ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
 import * as z from 'zod';
 import type { TopicEngine, TopicInput } from '../services/topic-engine';
-import { createOpenAiClient, createRedactedError, type OpenAiSettings } from './openai-client';
+import { AiProviderError, createOpenAiClient, type OpenAiSettings } from './openai-client';
 
 const topicsTask = `Suggest ${suggestionsPerCall} different topics for the letter. Word each as one specific question to the recipient that invites a story. Do not repeat anything that the draft already asks.`;
 
@@ -92,7 +92,7 @@ export function createOpenAiTopicEngine(settings: OpenAiSettings): TopicEngine {
       const request = buildRequest(settings.model, task, input);
       return parseSuggestions(await client.chat.completions.create(request, { signal }));
     } catch (error) {
-      throw createRedactedError('chat completion request', error, signal);
+      throw new AiProviderError(error, signal);
     }
   }
 

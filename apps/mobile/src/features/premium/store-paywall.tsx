@@ -1,8 +1,9 @@
 import type { PremiumProductId } from '@penpal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
+import { serverUrl } from '../../api/server-url';
 import type { Plan, PurchaseProvider } from '../../services/purchase-provider';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
@@ -55,7 +56,11 @@ function RenewalTerms() {
         ends. You can cancel at any time in your App Store settings.
       </Text>
       <Row gap="sm" isWrapping style={styles.links}>
-        <Button label="Terms of use" variant="quiet" onPress={() => openPublicPage('/rules')} />
+        <Button
+          label="Terms of use"
+          variant="quiet"
+          onPress={() => void Linking.openURL(`${serverUrl}/terms`)}
+        />
         <Button label="Privacy notice" variant="quiet" onPress={() => openPublicPage('/privacy')} />
       </Row>
     </Column>

@@ -3,10 +3,10 @@ import type * as z from 'zod';
 export const apiPrefix = '/api/v1';
 
 /**
- * Who may call an endpoint: anyone, a signed-in account that may lack a profile, or a member who
- * passed the age gate and has a profile.
+ * Who may call an endpoint: anyone, a signed-in account that may lack a profile, a member who
+ * passed the age gate and has a profile, or a moderator.
  */
-export type Access = 'public' | 'account' | 'member';
+export type Access = 'public' | 'account' | 'member' | 'staff';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';

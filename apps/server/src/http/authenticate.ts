@@ -4,11 +4,14 @@ import type { Context } from '../context';
 import { authenticateAccount, authenticateMember } from '../features/accounts/authenticate';
 import type { Visitor } from '../features/accounts/request-sign-in';
 import type { Account, Viewer } from '../features/members/viewer';
+import { authenticateModerator, type Moderator } from '../features/staff/staff-sessions';
+import { readStaffCookie } from './staff-cookie';
 
 export interface CallersByAccess {
   public: Visitor;
   account: Account;
   member: Viewer;
+  staff: Moderator;
 }
 
 export async function authenticateCaller(
@@ -24,5 +27,7 @@ export async function authenticateCaller(
       return authenticateAccount(context, bearerToken);
     case 'member':
       return authenticateMember(context, bearerToken);
+    case 'staff':
+      return authenticateModerator(context, bearerToken || readStaffCookie(request));
   }
 }

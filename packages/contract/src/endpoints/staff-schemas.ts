@@ -63,6 +63,7 @@ export const caseSummarySchema = z.object({
   /** The most frequent first. Empty for a case that staff opened. */
   reasons: z.array(z.enum(reportReasons)),
   reportCount: z.number(),
+  hasPendingAppeal: z.boolean(),
   queuedAt: timestampSchema,
   closedAt: timestampSchema.nullable(),
 });

@@ -20,6 +20,8 @@ create table cases (
     check (state in ('open', 'appealed', 'actioned', 'dismissed')),
   reasons text[] not null default '{}',
   report_count integer not null default 0,
+  -- Also true for an open case whose automatic restriction is appealed.
+  has_pending_appeal boolean not null default false,
   priority integer not null
     generated always as (case when 'underage' = any(reasons) then 0 else 1 end) stored,
   -- Incremented by every change, so that a decision applies only to the case as it was read.
@@ -33,7 +35,7 @@ create unique index on cases (target_id, target_type) where state = 'open';
 create index on cases (target_id);
 create index on cases (author_id, queued_at, id);
 create index on cases (priority, queued_at, id) where closed_at is null;
-create index on cases (priority, queued_at, id) where state = 'appealed';
+create index on cases (priority, queued_at, id) where has_pending_appeal;
 create index on cases (closed_at, id) where closed_at is not null;
 create index on cases (closed_at) where not is_evidence_erased;
 create index on cases using gin (reasons);

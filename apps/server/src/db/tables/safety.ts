@@ -26,6 +26,7 @@ export interface SafetyTables {
     /** The reasons of its reports, the most frequent first. */
     reasons: Generated<ReportReason[]>;
     reportCount: Generated<number>;
+    hasPendingAppeal: Generated<boolean>;
     /** 0 for an underage case, else 1. */
     priority: GeneratedAlways<number>;
     version: Generated<number>;

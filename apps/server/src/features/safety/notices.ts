@@ -7,7 +7,7 @@ import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/p
 import type { Tables } from '../../db/tables';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
-import { findOrCreateOpenCase, updateCase } from './cases';
+import { findOrCreateOpenCase, updateCase, type CaseRow } from './cases';
 
 type RestrictionRow = Selectable<Tables['restrictions']>;
 
@@ -59,6 +59,18 @@ function findCaseForAppeal(transaction: Database, { caseId, memberId }: Restrict
   );
 }
 
+function queueAppeal(transaction: Database, caseRow: CaseRow, now: Date) {
+  if (!caseRow.closedAt) return updateCase(transaction, caseRow.id, { hasPendingAppeal: true });
+  return updateCase(transaction, caseRow.id, {
+    state: 'appealed',
+    hasPendingAppeal: true,
+    queuedAt: now,
+    closedAt: null,
+    // The appeal's text must be erased in its turn.
+    isEvidenceErased: false,
+  });
+}
+
 /** Stores a restriction's one appeal and puts its case in the queue. A true retry is harmless. */
 export function appealNotice(context: Context, viewer: Viewer, input: Input<'appealNotice'>) {
   return context.db.transaction().execute(async (transaction) => {
@@ -72,13 +84,7 @@ export function appealNotice(context: Context, viewer: Viewer, input: Input<'app
     if (restriction.appealState !== 'available') throw new Refusal('already_appealed');
 
     const caseRow = await findCaseForAppeal(transaction, restriction, now);
-    await updateCase(
-      transaction,
-      caseRow.id,
-      caseRow.closedAt
-        ? { state: 'appealed', queuedAt: now, closedAt: null, isEvidenceErased: false }
-        : {},
-    );
+    await queueAppeal(transaction, caseRow, now);
     const appealedRestriction = await transaction
       .updateTable('restrictions')
       .set({ caseId: caseRow.id, appealState: 'pending', appealText: input.text })
@@ -87,4 +93,14 @@ export function appealNotice(context: Context, viewer: Viewer, input: Input<'app
       .executeTakeFirstOrThrow();
     return toNotice(appealedRestriction);
   });
+}
+
+export async function rejectAppeals(transaction: Database, caseId: string): Promise<void> {
+  await transaction
+    .updateTable('restrictions')
+    .set({ appealState: 'rejected' })
+    .where('caseId', '=', caseId)
+    .where('appealState', '=', 'pending')
+    .where('liftedAt', 'is', null)
+    .execute();
 }

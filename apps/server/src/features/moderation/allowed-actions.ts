@@ -1,0 +1,44 @@
+import type { DecisionAction, NoticeKind } from '@penpal/contract';
+import { sql } from 'kysely';
+import type { CaseRow } from '../safety/cases';
+import { hiddenKindByTargetType } from '../safety/restrictions';
+
+interface DecisionState extends Pick<CaseRow, 'state' | 'targetType'> {
+  /** The kinds of this case's restrictions that are in force. */
+  activeKinds: NoticeKind[];
+  hasPhoto: boolean;
+  canReopen: boolean;
+}
+
+/** The computed columns of a `DecisionState` for the query's `cases` row. */
+export function selectDecisionState() {
+  return [
+    sql<NoticeKind[]>`array(
+      select kind from restrictions where case_id = cases.id and lifted_at is null
+    )`.as('activeKinds'),
+    sql<boolean>`exists (select from photos where member_id = cases.author_id)`.as('hasPhoto'),
+    sql<boolean>`not cases.is_evidence_erased and not exists (
+      select from cases as other
+      where other.target_id = cases.target_id and other.target_type = cases.target_type
+        and other.state = 'open'
+    )`.as('canReopen'),
+  ] as const;
+}
+
+export function listAllowedActions(decisionState: DecisionState): DecisionAction[] {
+  const { state, targetType, activeKinds, hasPhoto, canReopen } = decisionState;
+  const photoActions: DecisionAction[] = hasPhoto ? ['remove_photo'] : [];
+  if (state === 'open') return ['dismiss', 'hide', 'suspend', ...photoActions];
+
+  const isHidden = activeKinds.includes(hiddenKindByTargetType[targetType]);
+  const isSuspended = activeKinds.includes('suspended');
+  const actions: DecisionAction[] = [];
+  if (isHidden || activeKinds.includes('photo_removed')) actions.push('restore');
+  if (isSuspended) actions.push('unsuspend');
+  if (state === 'appealed') return [...actions, 'reject_appeal'];
+
+  if (state === 'dismissed' && canReopen) actions.push('reopen');
+  if (!isHidden) actions.push('hide');
+  if (!isSuspended) actions.push('suspend');
+  return [...actions, ...photoActions];
+}

@@ -1,0 +1,133 @@
+import type { CaseDetail } from '@penpal/contract';
+import { Link } from 'react-router';
+import {
+  auditActionLabels,
+  describeOutcomes,
+  formatCount,
+  reasonLabels,
+  restrictionLabels,
+} from '../../ui/labels';
+import { Section } from '../../ui/section';
+import { AbsoluteTime, RelativeTime } from '../../ui/time';
+import { ReasonBadges } from './case-table';
+import { MemberHistoryList } from './member-history-list';
+import { SnapshotSheet } from './snapshot-sheet';
+
+interface SectionProps {
+  detail: CaseDetail;
+}
+
+export function AppealsSection({ detail }: SectionProps) {
+  const appeals = detail.restrictions.filter((restriction) => restriction.appealText !== null);
+  if (appeals.length === 0) return null;
+  return (
+    <Section title="Appeal">
+      {appeals.map(({ id, kind, appealText }) => (
+        <div key={id} className="paper airmail stack">
+          <p className="postmark">Against: {restrictionLabels[kind]}</p>
+          <p className="member-text">{appealText}</p>
+        </div>
+      ))}
+    </Section>
+  );
+}
+
+export function EvidenceSection({ detail }: SectionProps) {
+  return (
+    <Section title="Reported content">
+      {detail.evidence.map((evidence) => (
+        <SnapshotSheet
+          key={evidence.id}
+          snapshot={evidence}
+          caption={
+            <>
+              Frozen <AbsoluteTime value={evidence.createdAt} />
+            </>
+          }
+        />
+      ))}
+      {detail.evidence.length === 0 && (
+        <p className="paper muted">
+          No copy is kept. Copies and notes are erased 90 days after a case closes.
+        </p>
+      )}
+    </Section>
+  );
+}
+
+export function ReportsSection({ detail }: SectionProps) {
+  if (detail.reportCount === 0) return null;
+  const omittedCount = detail.reportCount - detail.reports.length;
+  return (
+    <Section title={formatCount(detail.reportCount, 'report')}>
+      <ul className="paper divided">
+        {detail.reports.map(({ id, reporter, reason, note, createdAt }) => (
+          <li key={id}>
+            <div className="row">
+              <Link to={`/members/${reporter.id}`}>
+                <bdi>{reporter.displayName}</bdi>
+              </Link>
+              <ReasonBadges reasons={[reason]} />
+              <span className="caption">
+                <RelativeTime value={createdAt} />
+              </span>
+            </div>
+            {note && <p className="member-text">{note}</p>}
+            <p className="caption">
+              Joined <RelativeTime value={reporter.joinedAt} /> · Reports made:{' '}
+              {describeOutcomes(reporter.reportsMade)} · Cases against:{' '}
+              {describeOutcomes(reporter.casesAgainst)}
+            </p>
+          </li>
+        ))}
+        {omittedCount > 0 && (
+          <li className="muted">And {formatCount(omittedCount, 'later report')}.</li>
+        )}
+      </ul>
+    </Section>
+  );
+}
+
+export function DecisionsSection({ detail }: SectionProps) {
+  if (detail.decisions.length === 0) return null;
+  return (
+    <Section title="Earlier decisions">
+      <ul className="paper divided">
+        {detail.decisions.map(({ id, action, reason, staffEmail, createdAt }) => (
+          <li key={id}>
+            <p>
+              <strong>{auditActionLabels[action]}</strong>
+              {reason && ` · ${reasonLabels[reason]}`}
+            </p>
+            <p className="caption">
+              {staffEmail} · <AbsoluteTime value={createdAt} />
+            </p>
+          </li>
+        ))}
+      </ul>
+    </Section>
+  );
+}
+
+export function AuthorSection({ detail }: SectionProps) {
+  const { author, currentPhotoDataUrl } = detail;
+  const isPhotoInEvidence = detail.evidence.at(-1)?.photoDataUrl === currentPhotoDataUrl;
+  return (
+    <Section title="Author">
+      <div className="paper stack">
+        <Link className="name" to={`/members/${author.id}`}>
+          <bdi>{author.displayName}</bdi>
+        </Link>
+        <MemberHistoryList history={author} />
+        {currentPhotoDataUrl && !isPhotoInEvidence && (
+          <figure>
+            <img className="stamp" src={currentPhotoDataUrl} alt="The author's current portrait" />
+            <figcaption className="caption">
+              The photo has changed since the report. Remove photo removes this one.
+            </figcaption>
+          </figure>
+        )}
+      </div>
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  clearanceActions,
+  clearanceReasons,
+  enforcementActions,
+  reportReasons,
+  type CaseDetail,
+  type ClearanceReason,
+  type Decision,
+  type DecisionAction,
+  type ReportReason,
+} from '@penpal/contract';
+import { useState } from 'react';
+import { Section } from '../../ui/section';
+import { ShortcutButton } from '../../ui/shortcuts';
+import { ReasonPicker } from './reason-picker';
+
+const buttonsByAction: Record<DecisionAction, { label: string; shortcut: string }> = {
+  dismiss: { label: 'Dismiss', shortcut: 'd' },
+  hide: { label: 'Hide', shortcut: 'h' },
+  suspend: { label: 'Suspend user', shortcut: 's' },
+  remove_photo: { label: 'Remove photo', shortcut: 'p' },
+  restore: { label: 'Restore', shortcut: 'r' },
+  unsuspend: { label: 'Unsuspend', shortcut: 'u' },
+  reject_appeal: { label: 'Reject appeal', shortcut: 'x' },
+  reopen: { label: 'Reopen', shortcut: 'o' },
+};
+
+function getDefaultViolation({ reasons }: CaseDetail): ReportReason {
+  return reasons.includes('underage') ? 'underage' : (reasons[0] ?? 'other');
+}
+
+interface DecisionPanelProps {
+  detail: CaseDetail;
+  isDisabled: boolean;
+  onDecide: (decision: Decision) => void;
+}
+
+/** Both reasons start at the likeliest choice, so that most cases take one key. */
+export function DecisionPanel({ detail, isDisabled, onDecide }: DecisionPanelProps) {
+  const [violation, setViolation] = useState(getDefaultViolation(detail));
+  const [clearance, setClearance] = useState<ClearanceReason>('no_violation');
+
+  const isAllowed = (action: DecisionAction) => detail.actions.includes(action);
+  const enforcements = enforcementActions
+    .filter(isAllowed)
+    .map((action) => ({ action, reason: violation }));
+  const clearances = clearanceActions
+    .filter(isAllowed)
+    .map((action) => ({ action, reason: clearance }));
+
+  function renderButton(decision: Decision) {
+    const { label, shortcut } = buttonsByAction[decision.action];
+    return (
+      <ShortcutButton
+        key={decision.action}
+        shortcut={shortcut}
+        disabled={isDisabled}
+        onClick={() => onDecide(decision)}
+      >
+        {label}
+      </ShortcutButton>
+    );
+  }
+
+  return (
+    <Section title="Decision">
+      <div className="paper divided">
+        {enforcements.length > 0 && (
+          <div>
+            <ReasonPicker
+              legend="Rule broken"
+              reasons={reportReasons}
+              selectedReason={violation}
+              onSelect={setViolation}
+            />
+            <div className="actions enforcement">{enforcements.map(renderButton)}</div>
+            {violation === 'scam' && isAllowed('suspend') && (
+              <p className="caption">
+                A suspension for a scam warns everyone this member wrote to.
+              </p>
+            )}
+          </div>
+        )}
+        {clearances.length > 0 && (
+          <div>
+            <ReasonPicker
+              legend="Reason to clear"
+              reasons={clearanceReasons}
+              selectedReason={clearance}
+              onSelect={setClearance}
+            />
+            <div className="actions">{clearances.map(renderButton)}</div>
+          </div>
+        )}
+      </div>
+    </Section>
+  );
+}

@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { Link, useLocation, useNavigate } from 'react-router';
+import { callApi } from '../../api/call-api';
+import { ErrorMessage } from '../../ui/query-placeholder';
+import { EntryLayout } from './entry-layout';
+
+/** Spends the link only on a press, because mail scanners open links. */
+export function SignInLinkPage() {
+  const navigate = useNavigate();
+  const token = useLocation().hash.slice(1);
+  const signIn = useMutation({
+    mutationFn: () => callApi('signInStaffWithLink', { token, tokenDelivery: 'cookie' }),
+    onSuccess: () => navigate('/', { replace: true }),
+  });
+  return (
+    <EntryLayout title="Staff sign-in">
+      <button className="primary" disabled={signIn.isPending} onClick={() => signIn.mutate()}>
+        Sign in to the console
+      </button>
+      <ErrorMessage error={signIn.error} />
+      {signIn.error && <Link to="/">Ask for a new code</Link>}
+    </EntryLayout>
+  );
+}

@@ -1,0 +1,76 @@
+.state-open {
+  color: var(--ink);
+}
+
+.state-appealed {
+  color: var(--airmail);
+}
+
+.state-actioned {
+  color: var(--wax);
+}
+
+.state-dismissed {
+  color: var(--moss);
+}
+
+.last-decision {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  min-height: var(--target-size);
+  padding-inline-start: 16px;
+  border: 1px solid var(--moss);
+  border-radius: 3px;
+  color: var(--moss);
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
+
+/* Not display: none, because a live region must exist before its text does. */
+.last-decision:empty {
+  position: absolute;
+  border: 0;
+}
+
+.sheet {
+  padding: clamp(16px, 3vw, 28px);
+}
+
+.sheet-header {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 16px;
+}
+
+/* A perforated stamp: the padding shows a row of punched holes along each edge. */
+.stamp {
+  width: 168px;
+  height: 168px;
+  padding: 10px;
+  background: radial-gradient(circle, var(--paper) 3.5px, var(--rule) 4px) -6px -6px / 12px 12px;
+}
+
+.reasons {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
+  padding: 0;
+  border: 0;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.actions button {
+  flex: 1 1 auto;
+}
+
+.actions.enforcement button {
+  border-color: var(--wax);
+  color: var(--wax);
+}

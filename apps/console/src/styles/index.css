@@ -1,0 +1,9 @@
+@import '@fontsource/fraunces/600.css';
+@import '@fontsource/literata/400.css';
+@import '@fontsource/source-sans-3/400.css';
+@import '@fontsource/source-sans-3/600.css';
+@import './theme.css';
+@import './text.css';
+@import './controls.css';
+@import './layout.css';
+@import './cases.css';

@@ -1,0 +1,96 @@
+h1 {
+  font: 600 1.75rem/1.3 var(--font-heading);
+  overflow-wrap: anywhere;
+}
+
+h1:focus-visible {
+  outline: none;
+}
+
+h2,
+th,
+.postmark {
+  color: var(--pencil);
+  font: 0.8125rem/1.4 var(--font-postmark);
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+
+strong {
+  font-weight: 600;
+}
+
+time {
+  white-space: nowrap;
+}
+
+dl {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 4px 16px;
+}
+
+dt,
+.muted,
+.caption {
+  color: var(--pencil);
+}
+
+.caption {
+  font-size: 0.875rem;
+}
+
+.name {
+  font: 600 1.1875rem/1.4 var(--font-heading);
+  overflow-wrap: anywhere;
+}
+
+.id {
+  font-family: var(--font-postmark);
+  font-weight: 400;
+}
+
+/* Each paragraph sets its own direction, and stacked marks cannot cover the controls. */
+.member-text {
+  font: 1rem/1.6 var(--font-letter);
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+  unicode-bidi: plaintext;
+  overflow: hidden;
+}
+
+.member-text.letter {
+  max-width: 64ch;
+  font-size: 1.125rem;
+}
+
+.error {
+  color: var(--wax);
+  font-weight: 600;
+}
+
+.badges {
+  display: inline-flex;
+  flex-wrap: wrap;
+  gap: 4px;
+}
+
+.badge {
+  padding: 1px 8px;
+  border: 1px solid var(--outline);
+  border-radius: 3px;
+  font-size: 0.875rem;
+  white-space: nowrap;
+}
+
+.badge.warning {
+  border-color: var(--wax);
+  color: var(--wax);
+}
+
+.badge.urgent {
+  border-color: var(--wax);
+  background: var(--wax);
+  color: var(--paper);
+  font-weight: 600;
+}

@@ -5,6 +5,7 @@ import { systemClock } from './context';
 import { connectDatabase, type Database } from './db/connection';
 import { hasTable } from './db/dev-marker';
 import { addStaff, listStaff, removeStaff } from './features/staff/manage-staff';
+import { loadEnvironment } from './settings/environment';
 
 type Command = { name: 'list' } | { name: 'add' | 'remove'; email: string };
 
@@ -43,7 +44,7 @@ async function runCommand(db: Database, command: Command): Promise<string> {
 
 async function main(): Promise<void> {
   const command = parseCommand(process.argv.slice(2));
-  const databaseUrl = process.env.DATABASE_URL;
+  const databaseUrl = loadEnvironment().DATABASE_URL;
   if (!databaseUrl) throw new Error("DATABASE_URL is not set. Set it to the server's database.");
 
   const { db, pool } = connectDatabase(databaseUrl, pino());

@@ -18,7 +18,8 @@ export const noticeKinds = [...restrictionKinds, ...contentRestrictionKinds] as 
 export type NoticeKind = (typeof noticeKinds)[number];
 
 const blockSchema = z.object({
-  memberId: z.string(),
+  /** The blocked member's id. */
+  id: z.string(),
   /** The name at the time of the block. A block hides the live profile in both directions. */
   displayName: z.string(),
   createdAt: timestampSchema,

@@ -1,11 +1,9 @@
-import type { MemberHistory } from '@penpal/contract';
+import { countries, getCatalogueName, type MemberHistory } from '@penpal/contract';
 import { describeOutcomes, formatCount, restrictionLabels } from '../../ui/labels';
 import { RelativeTime } from '../../ui/time';
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-
 export function describeCountry({ country }: MemberHistory): string {
-  return (country && countryNames.of(country)) ?? 'Unknown';
+  return country ? getCatalogueName(countries, country) : 'Unknown';
 }
 
 export function MemberStatus({ history }: { history: MemberHistory }) {

@@ -19,7 +19,11 @@ function readCase(db: Database, caseId: string) {
 }
 
 /** Applies one decision, unless the case has changed since the moderator read it. */
-export function decideCase(context: Context, moderator: Moderator, input: Input<'decideCase'>) {
+export function decideCase(
+  context: Context,
+  moderator: Pick<Moderator, 'id'>,
+  input: Input<'decideCase'>,
+) {
   const { id: caseId, decision } = input;
   return context.db.transaction().execute(async (transaction) => {
     const { authorId } = await readCase(transaction, caseId);

@@ -88,7 +88,7 @@ export async function listBlocks(context: Context, viewer: Viewer, input: Input<
     rows,
     (row) => row.createdAt,
     (row) => ({
-      memberId: row.id,
+      id: row.id,
       displayName: row.blockedName ?? hiddenMemberName,
       createdAt: row.createdAt.toISOString(),
     }),

@@ -28,6 +28,11 @@ export function registerSinglePageApp(
   directory: string,
 ): void {
   const routeSegments = readRouteSegments(directory);
+  if (prefix) {
+    app.get(prefix, (request, reply) =>
+      reply.redirect(`${prefix}/${request.url.replace(/^[^?]*/, '')}`),
+    );
+  }
   app.register(
     async (scope) => {
       await scope.register(fastifyStatic, {

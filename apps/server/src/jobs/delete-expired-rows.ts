@@ -38,6 +38,7 @@ export async function deleteExpiredMemberRows({ db, clock }: Context): Promise<v
   const oldestDate = subDays(now, dailyRowRetentionDays).toISOString().slice(0, 10);
   await db.deleteFrom('dailyPicks').where('date', '<', oldestDate).execute();
   await db.deleteFrom('letterQuotas').where('date', '<', oldestDate).execute();
+  await db.deleteFrom('ideaQuotas').where('date', '<', oldestDate).execute();
   await db.deleteFrom('requestWaits').where('endsAt', '<=', now).execute();
 }
 

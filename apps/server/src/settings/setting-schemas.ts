@@ -26,7 +26,7 @@ export const originSchema = httpUrlSchema
 export function createListSchema<Item>(itemSchema: z.ZodType<Item, string>) {
   return z
     .string()
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .transform((text) => text.split(/\s*,\s*/).filter(Boolean))
     .pipe(z.array(itemSchema));
 }
 

@@ -22,8 +22,7 @@ async function migrateTables(db: Database): Promise<void> {
 }
 
 /** Applies pending migrations under a lock, so that several servers can start together. */
-export async function migrateDatabase(db: Database, pool?: Pool): Promise<void> {
-  if (!pool) return migrateTables(db);
+export async function migrateDatabase(db: Database, pool: Pool): Promise<void> {
   const lockClient = await pool.connect();
   try {
     await lockClient.query(`select pg_advisory_lock(hashtext('migrations'))`);

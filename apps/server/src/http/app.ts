@@ -10,6 +10,7 @@ import { registerPhotoRoute } from './photos';
 import { registerPublicPages } from './public-pages';
 import { registerSecurityHeaders } from './security-headers';
 import { registerSinglePageApp } from './single-page-app';
+import { registerStyleAssetRoutes } from './style-assets';
 
 export interface AppOptions {
   /** The built web app, if this server is to serve it. */
@@ -64,6 +65,7 @@ export function createApp(context: Context, options: AppOptions): FastifyInstanc
   app.register(async (apiScope) => {
     await apiScope.register(fastifyCompress, compressionOptions);
     await registerApi(apiScope, context);
+    registerStyleAssetRoutes(apiScope);
   });
   app.register(async (pageScope) => {
     await registerSecurityHeaders(pageScope);

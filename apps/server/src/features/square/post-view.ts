@@ -15,14 +15,20 @@ interface PostRow {
 
 /** Posts by members whom the viewer may see, in any state, as `PostRow`s. */
 export function selectPostsOfVisibleMembers(db: Database, viewerId: SqlValue<string>) {
-  return selectVisibleMembers(db, viewerId)
-    .innerJoin('posts', 'posts.authorId', 'members.id')
+  const visibleAuthor = selectVisibleMembers(db, viewerId)
+    .select(selectMemberSummary(viewerId).as('summary'))
+    .where('members.id', '=', sql.ref<string>('posts.authorId'))
+    // The limit stops the planner from starting at members, where it would sort all their posts.
+    .limit(sql.lit(1));
+  return db
+    .selectFrom('posts')
+    .crossJoinLateral(visibleAuthor.as('author'))
     .select([
       'posts.id',
       'posts.text',
       'posts.tags',
       'posts.createdAt',
-      selectMemberSummary(viewerId).as('author'),
+      'author.summary as author',
     ]);
 }
 

@@ -5,6 +5,7 @@ const stopWords = new Set(
 );
 
 const greetingPattern = /^(hi|hello|hey|greetings|my name|nice to meet)\b/i;
+const salutationPattern = /^\s*(dear|hi|hello|hey)\b[^,.!?\n]*[,.!\n]/i;
 const minExcerptLength = 8;
 const maxExcerptLength = 110;
 
@@ -32,7 +33,8 @@ function haveSameSubject(firstText: string, secondText: string): boolean {
 /** Whether `draft` contains `suggestion`, or asks about the same subject in other words. */
 export function isCoveredByDraft(suggestion: string, draft: string): boolean {
   if (draft.replace(/\s+/g, ' ').toLowerCase().includes(suggestion.toLowerCase())) return true;
-  const questions = splitSentences(draft).filter((sentence) => sentence.includes('?'));
+  const sentences = splitSentences(draft.replace(salutationPattern, ''));
+  const questions = sentences.filter((sentence) => sentence.includes('?'));
   return questions.some((question) => haveSameSubject(question, suggestion));
 }
 

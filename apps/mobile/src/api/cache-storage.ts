@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { getExportDirectory } from './export-directory';
 
 function getCacheFile(key: string): File {
   return new File(Paths.cache, `${key}.json`);
@@ -16,5 +17,7 @@ export const cacheStorage = {
   removeItem(key: string): void | Promise<void> {
     const file = getCacheFile(key);
     if (file.exists) file.delete();
+    // Exports hold the same account's letters, so they go with its cache.
+    getExportDirectory().delete();
   },
 };

@@ -26,7 +26,9 @@ export function persistCache(queryClient: QueryClient, accountId: string) {
     maxAge: Infinity,
     buster: `${cacheFormatVersion}/${accountId}`,
     // The default would drop a query whose last refetch failed, which is the offline case.
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && query.options.gcTime !== 0,
+    },
   });
 
   return {

@@ -17,6 +17,8 @@ type PagedEndpointName = {
 interface QueryOptions {
   enabled?: boolean;
   staleTime?: number;
+  /** 0 keeps the response out of the device's cache. */
+  gcTime?: number;
   refetchInterval?: number;
 }
 
@@ -42,9 +44,21 @@ export function useApiPages<Name extends PagedEndpointName>(
     queryKey: [name, input],
     queryFn: ({ pageParam }): Promise<Output<Name>> =>
       callApi(name, { ...input, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: (input as { cursor?: string }).cursor,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
   });
+}
+
+export async function fetchAllItems<Item>(
+  fetchPage: (cursor?: string) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  let page = await fetchPage();
+  const items = [...page.items];
+  while (page.nextCursor) {
+    page = await fetchPage(page.nextCursor);
+    items.push(...page.items);
+  }
+  return items;
 }
 
 export function useApiMutation<Name extends EndpointName>(

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
@@ -80,12 +81,10 @@ export function Button({
   );
 }
 
-export function IconButton({
-  label,
-  glyph,
-  onPress,
-  isDisabled,
-}: Pick<ButtonProps, 'label' | 'onPress' | 'isDisabled'> & { glyph: Glyph }) {
+type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'isDisabled'> &
+  ComponentProps<typeof Icon>;
+
+export function IconButton({ label, onPress, isDisabled, ...icon }: IconButtonProps) {
   return (
     <Touchable
       role="button"
@@ -94,7 +93,7 @@ export function IconButton({
       onPress={onPress}
       style={useStyles().iconButton}
     >
-      <Icon glyph={glyph} size={22} />
+      <Icon size={22} {...icon} />
     </Touchable>
   );
 }

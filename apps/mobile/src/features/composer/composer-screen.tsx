@@ -1,76 +1,49 @@
-import { limits, type MemberSummary } from '@penpal/contract';
+import { isRefusal } from '@penpal/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useStore } from 'zustand';
 import { useIsOnline } from '../../api/connectivity';
-import { useApiQuery } from '../../api/queries';
-import { Button } from '../../ui/button';
-import { CharacterCounter } from '../../ui/field';
-import { Row } from '../../ui/layout';
-import { ErrorNotice } from '../../ui/notice';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
-import { goBack, Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui/screen';
-import { Heading } from '../../ui/text';
-import { EntryLayout } from '../accounts/entry-layout';
-import { useOwnMember } from '../accounts/use-me';
-import { useDraftEditor } from '../drafts/use-draft-editor';
-import { StylePickerSheet } from '../styles/style-picker-sheet';
-import { DraftSheet } from './draft-sheet';
-import { useSendLetter } from './use-send-letter';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { useDraftStore } from '../drafts/draft-store';
+import { Composer } from './composer';
+import { useRecipient, type Recipient } from './use-recipient';
 
-function Composer({ recipient }: { recipient: MemberSummary }) {
-  const viewer = useOwnMember();
-  const isOnline = useIsOnline();
-  const editor = useDraftEditor(recipient.id);
-  const send = useSendLetter(editor);
-  const [styleKind, setStyleKind] = useState<'stationery' | 'envelope' | null>(null);
-  if (send.isSuccess) {
-    return (
-      <EntryLayout>
-        <Heading level={1} variant="title" isCentered>
-          Sealed and sent
-        </Heading>
-        <Button label="Done" onPress={() => goBack('/mailbox')} />
-      </EntryLayout>
-    );
-  }
-  return (
-    <Screen>
-      <ScreenHeader title={`To ${recipient.displayName}`} backHref="/mailbox">
-        <Button label="Send" isDisabled={!isOnline} isBusy={send.isPending} onPress={send.mutate} />
-      </ScreenHeader>
-      <ScreenBody>
-        <DraftSheet
-          editor={editor}
-          recipientName={recipient.displayName}
-          readOnly={send.isPending}
-        />
-      </ScreenBody>
-      <ScreenFooter>
-        <ErrorNotice error={send.error} />
-        <Row>
-          <Button label="Stationery" variant="quiet" onPress={() => setStyleKind('stationery')} />
-          <Button label="Envelope" variant="quiet" onPress={() => setStyleKind('envelope')} />
-          <CharacterCounter text={editor.draft.body} range={limits.letterBody} />
-        </Row>
-      </ScreenFooter>
-      {styleKind && (
-        <StylePickerSheet
-          kind={styleKind}
-          draft={editor.draft}
-          addressee={recipient.displayName}
-          senderCountry={viewer.country}
-          isPremium={viewer.isPremium}
-          onChange={editor.changeDraft}
-          onLockedStylePress={() => setStyleKind(null)}
-          onClose={() => setStyleKind(null)}
-        />
-      )}
-    </Screen>
-  );
+/** Keeps a draft within reach when its recipient is gone, or is not in the cache while offline. */
+function createUnknownRecipient(id: string, isGone: boolean): Recipient {
+  return {
+    member: { id, displayName: 'a member', photoUrl: null, country: null, isFormer: false },
+    writingRefusal: isGone ? 'recipient_unavailable' : null,
+    waitUntil: null,
+    awayUntil: null,
+    connectionId: undefined,
+    firstLetterQuestion: '',
+  };
 }
 
 export function ComposerScreen() {
-  const { memberId } = useLocalSearchParams<{ memberId: string }>();
-  const query = useApiQuery('getMember', { id: memberId });
-  return query.data ? <Composer recipient={query.data} /> : <QueryPlaceholder query={query} />;
+  const { memberId, connectionId, postId } = useLocalSearchParams<{
+    memberId: string;
+    connectionId?: string;
+    postId?: string;
+  }>();
+  const areDraftsLoaded = useStore(useDraftStore().state, (state) => state.isLoaded);
+  const { recipient, query } = useRecipient(memberId, connectionId);
+  const isGone = isRefusal(query.error, 'not_found');
+  const isRecipientExpected = useIsOnline() && !recipient && !isGone;
+
+  if (!areDraftsLoaded || isRecipientExpected) {
+    return (
+      <Screen>
+        <ScreenHeader title="Your letter" backHref="/mailbox" />
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Composer
+      key={memberId}
+      recipient={recipient ?? createUnknownRecipient(memberId, isGone)}
+      postId={postId}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { typography } from '../../ui/theme';
 import { useOwnMember } from '../accounts/use-me';
@@ -27,11 +27,10 @@ const styles = StyleSheet.create({
 
 interface DraftSheetProps extends Pick<
   TextInputProps,
-  'onSelectionChange' | 'onKeyPress' | 'readOnly' | 'autoFocus'
+  'onSelectionChange' | 'onKeyPress' | 'readOnly'
 > {
   editor: DraftEditor;
   recipientName: string;
-  ref?: Ref<TextInput>;
 }
 
 export function DraftSheet({ editor, recipientName, ...inputProps }: DraftSheetProps) {

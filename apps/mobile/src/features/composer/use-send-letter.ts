@@ -15,10 +15,17 @@ function assertValidBody(body: string): void {
 export function useSendLetter(editor: DraftEditor) {
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn() {
+    async mutationFn({ shouldWarnIfPasted }: { shouldWarnIfPasted: boolean }) {
       const { id, recipientId, body, stationeryId, envelopeId } = await editor.saveDraft();
       assertValidBody(body);
-      return callApi('sendLetter', { id, recipientId, body, stationeryId, envelopeId });
+      return callApi('sendLetter', {
+        id,
+        recipientId,
+        body,
+        stationeryId,
+        envelopeId,
+        shouldWarnIfPasted,
+      });
     },
     async onSuccess({ letter, connection, quota }) {
       cacheSentLetter(queryClient, letter);
@@ -28,8 +35,9 @@ export function useSendLetter(editor: DraftEditor) {
     },
     onError(error) {
       if (isRefusal(error, 'id_conflict')) editor.changeDraft({ id: randomUUID() });
-      if (isRefusal(error, 'quota_exceeded', 'premium_style'))
-        invalidateEndpoints(queryClient, ['getMe']);
+      if (isRefusal(error, 'quota_exceeded')) openPaywall('limit');
+      // A refusal may mean that the quota, premium or the recipient is not as the cache has it.
+      if (isRefusal(error)) invalidateEndpoints(queryClient, ['getMe', 'getMember', 'readThread']);
     },
   });
 }

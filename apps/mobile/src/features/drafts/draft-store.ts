@@ -6,13 +6,19 @@ const keyPrefix = 'letter-draft/';
 
 interface DraftsState {
   isLoaded: boolean;
+  /** `useDraftSync` runs whenever this goes up. */
+  syncRequestCount: number;
   draftsByRecipientId: Record<string, LocalDraft | null>;
 }
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
 function createDraftStore(storage: AccountStorage) {
-  const state = createStore<DraftsState>(() => ({ isLoaded: false, draftsByRecipientId: {} }));
+  const state = createStore<DraftsState>(() => ({
+    isLoaded: false,
+    syncRequestCount: 0,
+    draftsByRecipientId: {},
+  }));
 
   async function loadDrafts() {
     const drafts = await storage.readItems<LocalDraft>(keyPrefix);
@@ -45,7 +51,11 @@ function createDraftStore(storage: AccountStorage) {
     return operation;
   }
 
-  return { state, updateDraft };
+  function requestSync(): void {
+    state.setState(({ syncRequestCount }) => ({ syncRequestCount: syncRequestCount + 1 }));
+  }
+
+  return { state, updateDraft, requestSync };
 }
 
 const storesByStorage = new WeakMap<AccountStorage, DraftStore>();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAutosave } from '../../ui/use-autosave';
 import { addOtherVersion, emptyDraftContent, type DraftContent, type LocalDraft } from './draft';
@@ -71,6 +71,7 @@ function createDraftEditor(store: DraftStore, recipientId: string) {
       baseBody: draft.body,
       hasSaveFailed: false,
     }));
+    store.requestSync();
     return draft;
   }
 
@@ -92,6 +93,7 @@ export function useDraftEditor(recipientId: string) {
   const { unsavedChanges, hasSaveFailed } = useStore(state);
   const storedDraft = useStoredDraft(recipientId);
   useAutosave(actions.saveDraft);
+  useEffect(() => store.requestSync(), [store]);
 
   return {
     ...actions,

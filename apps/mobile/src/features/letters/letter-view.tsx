@@ -1,5 +1,5 @@
 import type { Letter, MemberSummary } from '@penpal/contract';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDay } from '../../ui/dates';
 import { Column } from '../../ui/layout';
 import { MemberText } from '../../ui/member-text';
@@ -10,27 +10,60 @@ import { useOwnMember } from '../accounts/use-me';
 import { Envelope } from '../styles/envelope';
 import { LetterSheet } from '../styles/letter-sheet';
 import { getInkStyle } from '../styles/stationery';
+import { LetterLabelList } from './letter-labels';
+import { PassageText, type Passage } from './passage-text';
+import { LetterSafetyButton } from './safety-button';
 import { useOpenLetter } from './use-open-letter';
 
 const maxEnvelopeWidth = 340;
 
+const styles = StyleSheet.create({
+  belowSheet: { minHeight: space.lg, alignItems: 'flex-end' },
+  envelope: { alignItems: 'center', paddingVertical: space.lg },
+});
+
 /** A letter as its sheet, or as its envelope while it is unread or in transit. */
-export function LetterView({ letter, penPal }: { letter: Letter; penPal: MemberSummary }) {
+export function LetterView({
+  letter,
+  penPal,
+  passage,
+}: {
+  letter: Letter;
+  penPal: MemberSummary;
+  passage?: Passage;
+}) {
   const viewer = useOwnMember();
   const openLetter = useOpenLetter();
   const envelopeWidth = Math.min(useWindowDimensions().width - 2 * space.xl, maxEnvelopeWidth);
   const [sender, recipient] = letter.isMine ? [viewer, penPal] : [penPal, viewer];
 
   if (letter.body !== null && !letter.isUnread) {
+    const inkStyle = getInkStyle(letter.stationeryId);
     return (
-      <LetterSheet stationeryId={letter.stationeryId} sender={sender} writtenAt={letter.createdAt}>
-        <MemberText selectable text={letter.body} style={getInkStyle(letter.stationeryId)} />
-      </LetterSheet>
+      <Column gap="sm">
+        <LetterLabelList letter={letter} sender={sender} />
+        <View>
+          <LetterSheet
+            stationeryId={letter.stationeryId}
+            sender={sender}
+            writtenAt={letter.createdAt}
+          >
+            {passage ? (
+              <PassageText body={letter.body} passage={passage} style={inkStyle} />
+            ) : (
+              <MemberText selectable text={letter.body} style={inkStyle} />
+            )}
+          </LetterSheet>
+          <View style={styles.belowSheet}>
+            {!letter.isMine && <LetterSafetyButton letterId={letter.id} sender={sender} />}
+          </View>
+        </View>
+      </Column>
     );
   }
 
   const envelope = (
-    <Column style={{ alignItems: 'center', paddingVertical: space.lg }}>
+    <Column style={styles.envelope}>
       <Envelope
         envelopeId={letter.envelopeId}
         width={envelopeWidth}

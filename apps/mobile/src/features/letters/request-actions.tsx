@@ -1,5 +1,5 @@
 import { limits, type Connection } from '@penpal/contract';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../api/connectivity';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -9,7 +9,13 @@ import { showToast } from '../../ui/toast';
 import { useConnectionChange } from './use-connection-change';
 
 /** Accept and Decline, or Withdraw, as the connection allows. */
-export function RequestActions({ connection }: { connection: Connection }) {
+export function RequestActions({
+  connection,
+  children,
+}: {
+  connection: Connection;
+  children?: ReactNode;
+}) {
   const { id, actions, member } = connection;
   const [actionToConfirm, setActionToConfirm] = useState<'decline' | 'withdraw' | null>(null);
   const closeSheet = () => setActionToConfirm(null);
@@ -18,12 +24,13 @@ export function RequestActions({ connection }: { connection: Connection }) {
   );
   const decline = useConnectionChange('declineRequest', closeSheet);
   const withdraw = useConnectionChange('withdrawRequest', closeSheet);
-  const buttonProps = { isDisabled: !useIsOnline(), style: { flexGrow: 1, flexBasis: 100 } };
+  const buttonProps = { isDisabled: !useIsOnline(), style: { flexGrow: 1, flexBasis: 90 } };
 
   return (
     <>
       <ErrorNotice error={accept.error} />
       <Row gap="sm" isWrapping>
+        {children}
         {actions.includes('withdraw') && (
           <Button
             {...buttonProps}

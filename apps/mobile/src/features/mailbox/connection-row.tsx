@@ -9,7 +9,9 @@ import { layoutStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useStoredDraft } from '../drafts/draft-store';
 import { describeStatus } from '../letters/connection-status';
+import { LetterLabelList } from '../letters/letter-labels';
 import { RequestActions } from '../letters/request-actions';
+import { LetterSafetyButton } from '../letters/safety-button';
 import { MemberHeading } from '../members/member-heading';
 import { Envelope } from '../styles/envelope';
 
@@ -75,7 +77,14 @@ export function ConnectionRow({ connection, segment, isSelected, onPress }: Conn
           )}
         </Column>
       </Touchable>
-      {segment === 'requests' && <RequestActions connection={connection} />}
+      {segment === 'requests' && lastLetter && (
+        <LetterLabelList letter={lastLetter} sender={member} />
+      )}
+      {segment === 'requests' && (
+        <RequestActions connection={connection}>
+          {lastLetter && <LetterSafetyButton letterId={lastLetter.id} sender={member} />}
+        </RequestActions>
+      )}
     </Card>
   );
 }

@@ -16,6 +16,11 @@ const emptyStatesBySegment = {
     title: 'No pen pals yet',
     message: "Write to one of today's picks. Once they accept, your letters are kept here.",
   },
+  'your-turn': {
+    glyph: Mails,
+    title: 'All answered',
+    message: 'Nobody is waiting on a letter from you.',
+  },
   sent: {
     glyph: Send,
     title: 'Nothing sent yet',

@@ -1,7 +1,9 @@
 import { mailboxSegments, type MailboxSegment } from '@penpal/contract';
 import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 import { useApiPages, useApiQuery } from '../../api/queries';
+import { Button, IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
@@ -31,6 +33,7 @@ function PenPalFilters({
 }) {
   const filters = [
     { id: 'pen-pals', label: 'All' },
+    { id: 'your-turn', label: 'Your turn' },
     { id: 'past', label: pastUnreadCount > 0 ? `Past (${pastUnreadCount})` : 'Past' },
   ] as const;
   return (
@@ -67,7 +70,14 @@ export function MailboxPane({
 
   return (
     <Screen>
-      <ScreenHeader title="Mailbox" />
+      <ScreenHeader title="Mailbox">
+        <Button label="Drafts" variant="quiet" onPress={() => router.push('/drafts')} />
+        <IconButton
+          label="Search your letters"
+          glyph={Search}
+          onPress={() => router.push('/search')}
+        />
+      </ScreenHeader>
       <View style={layoutStyles.content}>
         <Segments
           segments={[

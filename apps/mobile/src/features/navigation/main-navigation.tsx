@@ -48,7 +48,7 @@ const useStyles = createStyles((colors) => ({
 }));
 
 function useDestinations() {
-  const pathname = usePathname().replace(/^\/letters/, '/mailbox');
+  const pathname = usePathname().replace(/^\/(letters|notes|search|drafts)/, '/mailbox');
   // From a screen above the tabs, `navigate` would push a second copy of them.
   const openTab = useSegments().includes('(tabs)') ? router.navigate : router.dismissTo;
   const { totalCount } = useMailboxBadges();

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, useIsWideLayout } from '../../ui/theme';
 import { useTimeZoneSync } from '../accounts/time-zone';
+import { useDraftSync } from '../drafts/use-draft-sync';
 import { useMailboxPolling } from '../letters/mailbox-badges';
 import { MailboxSidePane } from '../mailbox/mailbox-screen';
 import { Sidebar } from './main-navigation';
@@ -13,6 +14,7 @@ export function MemberLayout() {
   const isWide = useIsWideLayout();
   useTimeZoneSync();
   useMailboxPolling();
+  useDraftSync();
   return (
     <View style={styles.row}>
       {isWide && <Sidebar />}

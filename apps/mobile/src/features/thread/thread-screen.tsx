@@ -1,15 +1,46 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
+import { useWindowDimensions, type View } from 'react-native';
 import { useApiPages } from '../../api/queries';
+import { Button } from '../../ui/button';
 import { getCountryName } from '../../ui/catalogue-names';
 import { PagedList } from '../../ui/list';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { Screen, ScreenHeader } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { LetterView } from '../letters/letter-view';
 import { ThreadFooter } from './thread-footer';
+import { ThreadMenu } from './thread-menu';
+import { ThreadNotices } from './thread-notices';
+
+/** A search result sets everything besides `id`. */
+type ThreadParameters = { id: string } & Partial<
+  Record<'cursor' | 'letterId' | 'matchStart' | 'matchEnd', string>
+>;
 
 export function ThreadScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiPages('readThread', { id }, { enabled: useIsFocused(), staleTime: 0 });
+  const { id, cursor, letterId, matchStart, matchEnd } = useLocalSearchParams<ThreadParameters>();
+  const query = useApiPages(
+    'readThread',
+    { id, cursor },
+    { enabled: useIsFocused(), staleTime: 0 },
+  );
+  const listRef = useRef<LegendListRef>(null);
+  const hasScrolledToPassageRef = useRef(false);
+  const windowHeight = useWindowDimensions().height;
+
+  function scrollToPassage(marker: View) {
+    if (hasScrolledToPassageRef.current) return;
+    hasScrolledToPassageRef.current = true;
+    marker.measureInWindow((_left, top, _width, height) => {
+      void listRef.current?.scrollToOffset({
+        offset: Math.max(0, top + height - windowHeight / 2),
+        animated: false,
+      });
+    });
+  }
+
   const connection = query.data?.pages[0]?.connection;
   if (!connection) {
     return (
@@ -19,19 +50,47 @@ export function ThreadScreen() {
       </Screen>
     );
   }
+
   const { member } = connection;
+  const passage = { start: Number(matchStart), end: Number(matchEnd), onLayout: scrollToPassage };
   return (
     <Screen>
       <ScreenHeader
         title={member.displayName}
         subtitle={member.country ? getCountryName(member.country) : undefined}
         backHref="/mailbox"
-      />
+      >
+        <ThreadMenu connection={connection} />
+      </ScreenHeader>
       <PagedList
+        ref={listRef}
         query={query}
         estimatedItemSize={700}
-        emptyState={null}
-        renderItem={(letter) => <LetterView letter={letter} penPal={member} />}
+        extraData={member}
+        header={
+          <>
+            <ThreadNotices connection={connection} />
+            {cursor !== undefined && letterId !== connection.lastLetter?.id && (
+              <Button
+                label="Go to the latest letter"
+                variant="quiet"
+                onPress={() => router.replace(`/letters/${id}`)}
+              />
+            )}
+          </>
+        }
+        emptyState={
+          <Text color="pencil" isCentered>
+            There are no letters to show.
+          </Text>
+        }
+        renderItem={(letter) => (
+          <LetterView
+            letter={letter}
+            penPal={member}
+            passage={letter.id === letterId ? passage : undefined}
+          />
+        )}
       />
       <ThreadFooter connection={connection} />
     </Screen>

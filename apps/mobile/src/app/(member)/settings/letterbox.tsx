@@ -1,0 +1,1 @@
+export { LetterboxScreen as default } from '../../../features/letterbox/letterbox-screen';

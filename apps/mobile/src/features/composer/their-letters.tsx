@@ -1,0 +1,107 @@
+import type { Letter, MemberSummary } from '@penpal/contract';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useEffect, useState } from 'react';
+import { useApiPages } from '../../api/queries';
+import { IconButton } from '../../ui/button';
+import { Checkbox } from '../../ui/checkbox';
+import { toggleListItem } from '../../ui/chip';
+import { formatDate } from '../../ui/dates';
+import { Card, Column, Row } from '../../ui/layout';
+import { QueryPlaceholder } from '../../ui/query-placeholder';
+import { Heading, Text } from '../../ui/text';
+import { layoutStyles } from '../../ui/theme';
+import type { DraftEditor } from '../drafts/use-draft-editor';
+import { LetterView } from '../letters/letter-view';
+import { findQuestions } from './find-questions';
+
+interface ChecklistProps {
+  tickedQuestions: string[];
+  changeDraft: DraftEditor['changeDraft'];
+}
+
+function QuestionChecklist({
+  letter,
+  tickedQuestions,
+  changeDraft,
+}: ChecklistProps & { letter: Letter }) {
+  const questions = letter.isUnread ? [] : findQuestions(letter.body ?? '');
+  if (questions.length === 0) return null;
+  return (
+    <Card gap="xs">
+      <Heading variant="postmark" color="pencil">
+        Their questions
+      </Heading>
+      {questions.map((question, index) => {
+        const key = `${letter.id}/${index}`;
+        return (
+          <Checkbox
+            key={key}
+            label={question}
+            isChecked={tickedQuestions.includes(key)}
+            onPress={() => changeDraft({ tickedQuestions: toggleListItem(tickedQuestions, key) })}
+          />
+        );
+      })}
+      <Text variant="caption" color="pencil">
+        Only you see these ticks.
+      </Text>
+    </Card>
+  );
+}
+
+export interface TheirLettersProps extends ChecklistProps {
+  connectionId: string;
+  penPal: MemberSummary;
+}
+
+/** The pen pal's letters, one at a time from the latest. Memoised, so that typing does not render it. */
+export const TheirLetters = memo(function TheirLetters({
+  connectionId,
+  penPal,
+  ...checklist
+}: TheirLettersProps) {
+  const query = useApiPages('readThread', { id: connectionId });
+  const { hasNextPage, fetchNextPage, data } = query;
+  const [letterIndex, setLetterIndex] = useState(0);
+  const letters = (data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((letter) => !letter.isMine && letter.body !== null);
+  const letter = letters[letterIndex];
+
+  useEffect(() => {
+    if (!letter && hasNextPage) void fetchNextPage();
+  }, [letter, hasNextPage, fetchNextPage, data]);
+
+  return (
+    <Column>
+      <Row gap="xs">
+        <IconButton
+          label="Earlier letter"
+          glyph={ChevronLeft}
+          isDisabled={!letter || (letter === letters.at(-1) && !hasNextPage)}
+          onPress={() => setLetterIndex(letterIndex + 1)}
+        />
+        <Text variant="postmark" color="pencil" isCentered style={layoutStyles.fill}>
+          {letterIndex === 0 ? 'Their latest letter' : letter && formatDate(letter.createdAt)}
+        </Text>
+        <IconButton
+          label="Later letter"
+          glyph={ChevronRight}
+          isDisabled={letterIndex === 0}
+          onPress={() => setLetterIndex(letterIndex - 1)}
+        />
+      </Row>
+      {letter && <QuestionChecklist letter={letter} {...checklist} />}
+      {letter && <LetterView letter={letter} penPal={penPal} />}
+      {!letter &&
+        (data && !hasNextPage ? (
+          <Text color="pencil" isCentered>
+            No letter from them here.
+          </Text>
+        ) : (
+          <QueryPlaceholder query={query} />
+        ))}
+    </Column>
+  );
+});

@@ -1,0 +1,52 @@
+import { useApiPages, useApiQuery } from '../../api/queries';
+
+export type Recipient = NonNullable<ReturnType<typeof useRecipient>['recipient']>;
+
+/**
+ * Who a letter goes to, from the cache of the screen that opened the composer: the thread for a
+ * reply, where a profile may be hidden, and otherwise the profile.
+ */
+export function useRecipient(memberId: string, connectionId: string | undefined) {
+  const threadQuery = useApiPages(
+    'readThread',
+    { id: connectionId ?? '' },
+    { enabled: connectionId !== undefined },
+  );
+  const connection = threadQuery.data?.pages[0]?.connection;
+  const isReply = connection?.state === 'accepted';
+  const needsProfile = connectionId === undefined || (connection !== undefined && !isReply);
+  const profileQuery = useApiQuery('getMember', { id: memberId }, { enabled: needsProfile });
+
+  if (isReply) {
+    const { member, writingRefusal, waitUntil, awayUntil, pace } = connection;
+    return {
+      query: threadQuery,
+      recipient: {
+        member,
+        writingRefusal,
+        waitUntil,
+        awayUntil,
+        pace,
+        connectionId,
+        firstLetterQuestion: '',
+      },
+    };
+  }
+  if (!needsProfile) return { query: threadQuery };
+  const profile = profileQuery.data;
+  if (!profile) return { query: profileQuery };
+
+  const { writingRefusal, waitUntil, awayUntil } = profile;
+  const firstLetterQuestion = profile.connection ? '' : profile.firstLetterQuestion.trim();
+  return {
+    query: profileQuery,
+    recipient: {
+      member: profile,
+      writingRefusal,
+      waitUntil,
+      awayUntil,
+      connectionId: profile.connection?.id,
+      firstLetterQuestion,
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { Draft } from '@penpal/contract';
+import { addOtherVersion, hasUnsyncedChange, type LocalDraft } from './draft';
+
+function adoptServerDraft(localDraft: LocalDraft | null, serverDraft: Draft): LocalDraft {
+  return {
+    ...serverDraft,
+    syncedRevision: serverDraft.revision,
+    otherVersions: localDraft?.otherVersions ?? [],
+  };
+}
+
+function mergeDrafts(
+  localDraft: LocalDraft | null,
+  serverDraft: Draft,
+  unusedId: string,
+): LocalDraft {
+  if (!localDraft || !hasUnsyncedChange(localDraft))
+    return adoptServerDraft(localDraft, serverDraft);
+  if (serverDraft.revision === localDraft.syncedRevision) return localDraft;
+
+  // Both sides have changed. Text always wins over a send or a discard.
+  if (localDraft.body === '') return adoptServerDraft(localDraft, serverDraft);
+  const rebasedDraft = { ...localDraft, syncedRevision: serverDraft.revision };
+  if (serverDraft.body === '') return { ...rebasedDraft, id: unusedId };
+  return addOtherVersion(rebasedDraft, serverDraft.body);
+}
+
+/**
+ * Combines this device's draft with the server's, losing no unsynced text. Null when there is
+ * nothing left to keep. Text that outlives a draft sent elsewhere moves to `unusedId`.
+ */
+export function reconcileDraft(
+  localDraft: LocalDraft | null,
+  serverDraft: Draft,
+  unusedId: string,
+): LocalDraft | null {
+  const draft = mergeDrafts(localDraft, serverDraft, unusedId);
+  const isFinished =
+    draft.body === '' && draft.otherVersions.length === 0 && !hasUnsyncedChange(draft);
+  return isFinished ? null : draft;
+}

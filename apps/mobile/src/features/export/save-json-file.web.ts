@@ -1,0 +1,8 @@
+export function saveJsonFile(fileName: string, json: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return Promise.resolve();
+}

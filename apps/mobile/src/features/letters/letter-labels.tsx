@@ -1,0 +1,56 @@
+import type { Caution, LetterLabels, MemberSummary } from '@penpal/contract';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useState } from 'react';
+import { Button } from '../../ui/button';
+import { Tag } from '../../ui/chip';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { layoutStyles } from '../../ui/theme';
+import { SafetySheet } from '../safety/safety-sheet';
+
+const cautionNames: Record<Caution, string> = {
+  payment: 'payment details',
+  link: 'a link',
+  phone: 'a phone number',
+  handle: 'a way to talk elsewhere',
+};
+
+/** The "Also sent to others" label and the scam caution of a letter, if it has them. */
+export function LetterLabelList({
+  letter,
+  sender,
+}: {
+  letter: LetterLabels & { id: string };
+  sender: MemberSummary;
+}) {
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <>
+      {letter.isAlsoSentToOthers && (
+        <Row>
+          <Tag label="Also sent to others" color="airmail" />
+        </Row>
+      )}
+      {letter.cautions.length > 0 && (
+        <Row gap="sm">
+          <Icon glyph={ShieldAlert} color="pencil" />
+          <Text variant="caption" color="pencil" style={layoutStyles.fill}>
+            This letter mentions{' '}
+            {letter.cautions.map((caution) => cautionNames[caution]).join(' and ')}. Take your time,
+            and never send money.
+          </Text>
+          <Button label="Report" variant="quiet" onPress={() => setIsReporting(true)} />
+        </Row>
+      )}
+      {isReporting && (
+        <SafetySheet
+          member={sender}
+          target={{ type: 'letter', id: letter.id }}
+          initialReason="scam"
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </>
+  );
+}

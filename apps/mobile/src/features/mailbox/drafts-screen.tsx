@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import Feather from 'lucide-react-native/icons/feather';
+import { useApiQuery } from '../../api/queries';
+import { EmptyState } from '../../ui/empty-state';
+import { Card } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { MemberText } from '../../ui/member-text';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+import type { LocalDraft } from '../drafts/draft';
+import { useDraftStore, useDraftsWithText } from '../drafts/draft-store';
+
+function DraftCard({ draft }: { draft: LocalDraft }) {
+  const recipient = useApiQuery('getMember', { id: draft.recipientId }).data;
+  const params = { memberId: draft.recipientId, connectionId: recipient?.connection?.id };
+  return (
+    <Touchable role="link" onPress={() => router.push({ pathname: '/write/[memberId]', params })}>
+      <Card gap="xs">
+        <Text variant="heading">To {recipient?.displayName ?? 'a member'}</Text>
+        <MemberText
+          text={[draft.body, ...draft.otherVersions].join(' ')}
+          color="pencil"
+          numberOfLines={3}
+        />
+      </Card>
+    </Touchable>
+  );
+}
+
+/** Every draft, including those to people who are in no mailbox list. */
+export function DraftsScreen() {
+  const { requestSync } = useDraftStore();
+  return (
+    <Screen>
+      <ScreenHeader title="Drafts" backHref="/mailbox" />
+      <List
+        items={useDraftsWithText()}
+        estimatedItemSize={140}
+        onRefresh={() => Promise.resolve(requestSync())}
+        renderItem={(draft) => <DraftCard draft={draft} />}
+        emptyState={
+          <EmptyState
+            glyph={Feather}
+            title="No drafts"
+            message="A letter that you start and leave waits here, on all your devices."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { countCharacters, type SearchResult } from '@penpal/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useApiPages } from '../../api/queries';
+import { Button } from '../../ui/button';
+import { formatDate } from '../../ui/dates';
+import { EmptyState } from '../../ui/empty-state';
+import { Card, Row } from '../../ui/layout';
+import { PagedList } from '../../ui/list';
+import { Screen, ScreenHeader } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { layoutStyles, space, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+function SearchResultCard({ result }: { result: SearchResult }) {
+  const { excerpt, excerptStart, matchStart, matchEnd } = result;
+  const sliceExcerpt = (start: number, end = Infinity) =>
+    excerpt.slice(start - excerptStart, end - excerptStart).replace(/\s+/g, ' ');
+  const params = {
+    id: result.connectionId,
+    cursor: result.threadCursor,
+    letterId: result.id,
+    matchStart,
+    matchEnd,
+  };
+  return (
+    <Touchable role="link" onPress={() => router.push({ pathname: '/letters/[id]', params })}>
+      <Card gap="xs">
+        <Text variant="label">
+          {result.isMine ? 'To' : 'From'} {result.member.displayName}
+        </Text>
+        <Text variant="postmark" color="pencil">
+          {formatDate(result.createdAt)}
+        </Text>
+        <Text variant="prose" numberOfLines={4}>
+          {excerptStart > 0 && '…'}
+          {sliceExcerpt(excerptStart, matchStart)}
+          <Text variant="prose" style={{ backgroundColor: useColors().highlight }}>
+            {sliceExcerpt(matchStart, matchEnd)}
+          </Text>
+          {sliceExcerpt(matchEnd)}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function SearchScreen() {
+  const { text: searchedText = '' } = useLocalSearchParams<{ text?: string }>();
+  const [text, setText] = useState(searchedText);
+  const hasSearched = countCharacters(searchedText) > 0;
+  // Results are not kept, so that the device holds no passage from a letter that is hidden later.
+  const query = useApiPages(
+    'searchLetters',
+    { text: searchedText },
+    { enabled: hasSearched, gcTime: 0 },
+  );
+  const submitSearch = () => router.setParams({ text });
+
+  return (
+    <Screen>
+      <ScreenHeader title="Search your letters" backHref="/mailbox" />
+      <Row
+        gap="sm"
+        style={[layoutStyles.content, { alignItems: 'flex-end', paddingBottom: space.xs }]}
+      >
+        <View style={layoutStyles.fill}>
+          <TextField
+            label="Words to find"
+            autoFocus={!hasSearched}
+            returnKeyType="search"
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={submitSearch}
+          />
+        </View>
+        <Button label="Search" onPress={submitSearch} />
+      </Row>
+      {hasSearched ? (
+        <PagedList
+          key={searchedText}
+          query={query}
+          estimatedItemSize={170}
+          emptyState={
+            <EmptyState
+              glyph={Search}
+              title="No letter has those words"
+              message="Try fewer words, or part of one."
+            />
+          }
+          renderItem={(result) => <SearchResultCard result={result} />}
+        />
+      ) : (
+        <EmptyState
+          glyph={Search}
+          title="What was that book called?"
+          message="Search everything you have sent and received, in any language."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,6 +1,8 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
+export { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 const visibleCharacterPattern =
   /[^\p{White_Space}\p{Cc}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
 

@@ -76,6 +76,22 @@ export function invalidateEndpoints(queryClient: QueryClient, names: EndpointNam
   for (const name of names) void queryClient.invalidateQueries({ queryKey: [name] });
 }
 
+export function listCachedResponses<Name extends EndpointName>(
+  queryClient: QueryClient,
+  name: Name,
+): Output<Name>[] {
+  const entries = queryClient.getQueriesData<Output<Name>>({ queryKey: [name] });
+  return entries.flatMap(([, response]) => (response ? [response] : []));
+}
+
+export function listCachedPages<Name extends PagedEndpointName>(
+  queryClient: QueryClient,
+  name: Name,
+): Output<Name>[] {
+  const entries = queryClient.getQueriesData<InfiniteData<Output<Name>>>({ queryKey: [name] });
+  return entries.flatMap(([, data]) => data?.pages ?? []);
+}
+
 /** Updates each cached response of an endpoint whose input includes `inputFilter`. */
 export function updateCachedResponses<Name extends EndpointName>(
   queryClient: QueryClient,

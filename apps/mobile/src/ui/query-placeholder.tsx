@@ -9,7 +9,7 @@ import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { space, useColors } from './theme';
 
-interface QueryState {
+export interface QueryState {
   error: Error | null;
   isFetching: boolean;
   refetch: () => unknown;

@@ -13,6 +13,8 @@ const dayColors = {
   /** Borders of controls, at 3:1 against desk and paper. */
   outline: '#857C6C',
   highlight: '#F4DC8A',
+  cork: '#E4D1AD',
+  wood: '#A9824F',
   scrim: 'rgba(31, 26, 18, 0.5)',
 };
 
@@ -29,6 +31,8 @@ const nightColors: Colors = {
   rule: '#383C45',
   outline: '#7C808A',
   highlight: '#5C4D1C',
+  cork: '#1E1913',
+  wood: '#54422B',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -10,9 +10,10 @@ const englishOpener =
   'I saw your profile and thought that we might get along. I live by the coast, work in a small ' +
   'bakery, and spend my weekends walking with my dog. I would love to hear about your life.';
 const japaneseOpener =
-  'プロフィールを拝見して、お手紙を書きたくなりました。海辺の町に住み、小さなパン屋で働いています。週末は犬と散歩をします。'.repeat(
-    4,
-  );
+  'プロフィールを拝見して、お手紙を書きたくなりました。海辺の町に住み、小さなパン屋で働いています。' +
+  '週末は犬と一緒に長い散歩へ出かけ、帰り道の古本屋で詩集を探すのが楽しみです。去年の秋から水彩画も' +
+  '習い始めましたが、なかなか上達しません。そちらの季節はいかがですか。好きな料理や、子どもの頃の' +
+  '思い出、最近心に残った出来事など、何でも聞かせていただけたら嬉しいです。お返事を気長に待っています。';
 
 async function sendRequest(sender, body, fields = {}) {
   return sendLetter(sender, await createMember(server), { body, ...fields });

@@ -15,7 +15,6 @@ function createUnknownRecipient(id: string, isGone: boolean): Recipient {
     writingRefusal: isGone ? 'recipient_unavailable' : null,
     waitUntil: null,
     awayUntil: null,
-    connectionId: undefined,
     firstLetterQuestion: '',
   };
 }

@@ -111,10 +111,7 @@ export function ComposerToolbar({ editor, recipient, isDisabled, onInsert }: Com
         <IdeasSheet
           recipientId={recipient.id}
           draft={editor.draft.body}
-          onInsert={(text) => {
-            closeSheet();
-            onInsert(text);
-          }}
+          onInsert={onInsert}
           onClose={closeSheet}
         />
       )}

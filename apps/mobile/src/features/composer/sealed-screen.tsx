@@ -1,4 +1,5 @@
 import type { Output } from '@penpal/contract';
+import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button } from '../../ui/button';
 import { formatDay } from '../../ui/dates';
@@ -9,6 +10,7 @@ import { space } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { EntryLayout } from '../accounts/entry-layout';
 import { useOwnMember } from '../accounts/use-me';
+import { useRequestPushPermission } from '../push/use-request-push-permission';
 import { SealingAnimation } from '../styles/sealing-animation';
 
 const title = 'Sealed and sent';
@@ -25,6 +27,11 @@ export function SealedScreen({ result }: { result: Output<'sendLetter'> }) {
   const { country } = useOwnMember();
   const width = Math.min(useWindowDimensions().width - 2 * space.xl, 320);
   useAnnouncement(title);
+
+  // On leaving, so that the system's prompt does not cover the sealing.
+  const requestPushPermission = useEffectEvent(useRequestPushPermission());
+  useEffect(() => () => void requestPushPermission(), []);
+
   return (
     <EntryLayout>
       <Column gap="xl" style={{ alignItems: 'center' }}>

@@ -5,8 +5,11 @@ import type { DraftEditor } from '../drafts/use-draft-editor';
 
 /** Adds the post to the draft as a quotation, once. */
 export function useQuotedPost(editor: DraftEditor, postId: string | undefined): void {
-  const postText = useApiQuery('getPost', { id: postId ?? '' }, { enabled: postId !== undefined })
-    .data?.text;
+  const postText = useApiQuery(
+    'getPost',
+    { id: postId ?? '' },
+    { enabled: postId !== undefined, gcTime: 0 },
+  ).data?.text;
 
   const addQuotation = useEffectEvent((text: string) => {
     const { body } = editor.draft;

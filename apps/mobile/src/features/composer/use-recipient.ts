@@ -1,12 +1,25 @@
+import type { Connection, Pace } from '@penpal/contract';
 import { useApiPages, useApiQuery } from '../../api/queries';
+import type { QueryState } from '../../ui/query-placeholder';
 
-export type Recipient = NonNullable<ReturnType<typeof useRecipient>['recipient']>;
+export interface Recipient extends Pick<
+  Connection,
+  'member' | 'writingRefusal' | 'waitUntil' | 'awayUntil'
+> {
+  connectionId?: string;
+  pace?: Pace;
+  /** Empty unless the letter is a request. */
+  firstLetterQuestion: string;
+}
 
 /**
  * Who a letter goes to, from the cache of the screen that opened the composer: the thread for a
  * reply, where a profile may be hidden, and otherwise the profile.
  */
-export function useRecipient(memberId: string, connectionId: string | undefined) {
+export function useRecipient(
+  memberId: string,
+  connectionId: string | undefined,
+): { query: QueryState; recipient?: Recipient } {
   const threadQuery = useApiPages(
     'readThread',
     { id: connectionId ?? '' },

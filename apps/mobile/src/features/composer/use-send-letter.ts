@@ -6,6 +6,7 @@ import { invalidateEndpoints } from '../../api/queries';
 import { updateOwnMember } from '../accounts/use-me';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 import { cacheConnection, cacheSentLetter } from '../letters/letter-cache';
+import { openPaywall } from '../premium/open-paywall';
 
 function assertValidBody(body: string): void {
   const message = endpoints.sendLetter.input.shape.body.safeParse(body).error?.issues[0]?.message;

@@ -1,13 +1,12 @@
 import type { Caution, LetterLabels, MemberSummary } from '@penpal/contract';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { Tag } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
-import { SafetySheet } from '../safety/safety-sheet';
+import { openSafetySheet } from '../safety/safety-sheet-host';
 
 const cautionNames: Record<Caution, string> = {
   payment: 'payment details',
@@ -24,7 +23,6 @@ export function LetterLabelList({
   letter: LetterLabels & { id: string };
   sender: MemberSummary;
 }) {
-  const [isReporting, setIsReporting] = useState(false);
   return (
     <>
       {letter.isAlsoSentToOthers && (
@@ -40,16 +38,18 @@ export function LetterLabelList({
             {letter.cautions.map((caution) => cautionNames[caution]).join(' and ')}. Take your time,
             and never send money.
           </Text>
-          <Button label="Report" variant="quiet" onPress={() => setIsReporting(true)} />
+          <Button
+            label="Report"
+            variant="quiet"
+            onPress={() =>
+              openSafetySheet({
+                member: sender,
+                target: { type: 'letter', id: letter.id },
+                initialReason: 'scam',
+              })
+            }
+          />
         </Row>
-      )}
-      {isReporting && (
-        <SafetySheet
-          member={sender}
-          target={{ type: 'letter', id: letter.id }}
-          initialReason="scam"
-          onClose={() => setIsReporting(false)}
-        />
       )}
     </>
   );

@@ -1,8 +1,7 @@
 import type { MemberSummary } from '@penpal/contract';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState } from 'react';
 import { IconButton } from '../../ui/button';
-import { SafetySheet } from '../safety/safety-sheet';
+import { openSafetySheet } from '../safety/safety-sheet-host';
 
 /** Opens Report and Block for a received letter. */
 export function LetterSafetyButton({
@@ -12,23 +11,13 @@ export function LetterSafetyButton({
   letterId: string;
   sender: MemberSummary;
 }) {
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <IconButton
-        label="Report this letter or block"
-        glyph={Flag}
-        color="pencil"
-        size={18}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <SafetySheet
-          member={sender}
-          target={{ type: 'letter', id: letterId }}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <IconButton
+      label="Report or block"
+      glyph={Flag}
+      color="pencil"
+      size={18}
+      onPress={() => openSafetySheet({ member: sender, target: { type: 'letter', id: letterId } })}
+    />
   );
 }

@@ -10,6 +10,7 @@ import { PagedList } from '../../ui/list';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Segments } from '../../ui/segments';
 import { layoutStyles, space } from '../../ui/theme';
+import { RestrictionNotice } from '../safety/restriction-notice';
 import { ConnectionRow } from './connection-row';
 import { EmptyMailbox } from './empty-mailbox';
 
@@ -78,6 +79,7 @@ export function MailboxPane({
           onPress={() => router.push('/search')}
         />
       </ScreenHeader>
+      <RestrictionNotice />
       <View style={layoutStyles.content}>
         <Segments
           segments={[

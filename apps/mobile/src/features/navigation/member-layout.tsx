@@ -5,16 +5,28 @@ import { useTimeZoneSync } from '../accounts/time-zone';
 import { useDraftSync } from '../drafts/use-draft-sync';
 import { useMailboxPolling } from '../letters/mailbox-badges';
 import { MailboxSidePane } from '../mailbox/mailbox-screen';
+import { usePurchaseSync } from '../premium/use-purchase-sync';
+import { usePushNotifications } from '../push/use-push-notifications';
+import { SafetySheetHost } from '../safety/safety-sheet-host';
+import { useHiddenContentRemoval } from '../safety/use-hidden-content-removal';
 import { Sidebar } from './main-navigation';
 
 const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });
 
-/** Wraps every screen of a member, and runs their background work. */
-export function MemberLayout() {
-  const isWide = useIsWideLayout();
+/** A component of its own, so that these hooks never render the navigator again. */
+function BackgroundTasks() {
   useTimeZoneSync();
   useMailboxPolling();
   useDraftSync();
+  useHiddenContentRemoval();
+  usePurchaseSync();
+  usePushNotifications();
+  return null;
+}
+
+/** Wraps every screen of a member. */
+export function MemberLayout() {
+  const isWide = useIsWideLayout();
   return (
     <View style={styles.row}>
       {isWide && <Sidebar />}
@@ -22,6 +34,8 @@ export function MemberLayout() {
       <View style={layoutStyles.fill}>
         <Stack screenOptions={{ headerShown: false }} />
       </View>
+      <SafetySheetHost />
+      <BackgroundTasks />
     </View>
   );
 }

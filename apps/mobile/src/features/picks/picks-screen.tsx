@@ -9,6 +9,7 @@ import { List } from '../../ui/list';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { RestrictionNotice } from '../safety/restriction-notice';
 import { PickCard } from './pick-card';
 
 const refreshNote = 'New picks arrive at midnight.';
@@ -44,6 +45,7 @@ export function PicksScreen() {
   return (
     <Screen>
       <ScreenHeader title="Today's picks" subtitle={picks && formatDay(picks.date)} />
+      <RestrictionNotice />{' '}
       <List
         items={picks?.items ?? []}
         renderItem={(pick) => <PickCard pick={pick} />}

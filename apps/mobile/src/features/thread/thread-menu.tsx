@@ -86,6 +86,7 @@ export function ThreadMenu({ connection }: { connection: Connection }) {
         <SafetySheet
           member={member}
           target={{ type: 'user', id: member.id }}
+          onBlocked={() => router.dismissTo('/mailbox')}
           onClose={closeSheet}
         />
       )}

@@ -4,6 +4,7 @@ import type { Database } from '../../db/connection';
 import { enforceRateLimit } from '../../rate-limit';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
+import { enqueueLetterPush } from '../push/enqueue-letter-push';
 import { saveScreeningResult, screenText } from '../screening/screen-text';
 import { checkSend } from './check-send';
 import { readConnection } from './connection-view';
@@ -56,7 +57,8 @@ async function sendNewLetter(context: Context, viewer: Viewer, input: SendInput)
     const labels = await labelLetter(transaction, letter);
     if (labels.isAlsoSentToOthers && input.shouldWarnIfPasted) throw new Refusal('pasted_opener');
 
-    await storeLetter(transaction, letter, labels);
+    const storedLetter = await storeLetter(transaction, letter, labels);
+    await enqueueLetterPush(context, transaction, storedLetter);
     await spendQuota(transaction, viewer, now);
     await saveScreeningResult(transaction, screeningResult);
     return readSendResult(transaction, viewer, input.id, now);

@@ -1,5 +1,6 @@
 import {
   endpoints,
+  isPremiumStyle,
   type EnvelopeId,
   type LetterLength,
   type ReplyRhythm,
@@ -40,10 +41,12 @@ export interface SampleMember extends SampleProfile {
   reply: string;
 }
 
-export const sampleEmailSuffix = '@samples.example';
-
 export function getSampleEmail(handle: string): string {
-  return handle + sampleEmailSuffix;
+  return `${handle}@samples.example`;
+}
+
+export function hasPremiumStyle({ styles }: SampleMember): boolean {
+  return isPremiumStyle(styles.stationeryId) || isPremiumStyle(styles.envelopeId);
 }
 
 /** Signs the member up through the product's own operations. Safe to repeat. */

@@ -4,9 +4,15 @@ import { SetupError } from './setup-error';
 
 const maintenanceDatabaseName = 'postgres';
 const defaultDevDatabaseName = 'pen_pal_letter_dev';
+const urlFormat = 'postgres://USER:PASSWORD@HOST:PORT';
+const insufficientPrivilegeCode = '42501';
 
 function getServerUrl(): URL {
-  return new URL(process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432');
+  const url = process.env.DATABASE_URL?.trim() || 'postgres://postgres@127.0.0.1:5432';
+  if (!/^postgres(ql)?:\/\//.test(url) || !URL.canParse(url)) {
+    throw new SetupError(`DATABASE_URL is not a PostgreSQL URL. Set it to ${urlFormat}.`);
+  }
+  return new URL(url);
 }
 
 /** The address of `databaseName` on the PostgreSQL server at DATABASE_URL. */
@@ -25,11 +31,19 @@ export async function withClient<Result>(
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
       `Cannot connect to PostgreSQL at ${getServerUrl().host} (${error.message || error.code}). ` +
-        'Start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT.',
+        `Start it, or set DATABASE_URL to ${urlFormat}.`,
     );
   });
   try {
     return await runQueries(client);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === insufficientPrivilegeCode) {
+      throw new SetupError(
+        `PostgreSQL refused user "${client.user}" (${error.message}). ` +
+          'Grant it CREATEDB, or name a database that it owns in DATABASE_URL.',
+      );
+    }
+    throw error;
   } finally {
     await client.end();
   }
@@ -60,15 +74,16 @@ export function getDevDatabaseName(): string {
   return name === '' || name === maintenanceDatabaseName ? defaultDevDatabaseName : name;
 }
 
-/** Creates and marks the dev database, and returns its address. Refuses production data. */
+/** Creates and marks the dev database, and returns its address. Refuses any other data. */
 export async function prepareDevDatabase(name: string): Promise<string> {
   const databaseUrl = await createDatabase(name);
   await withClient(name, async (client) => {
     await client.query('select pg_advisory_lock(hashtext($1))', [devMarkerTable]);
     if (await hasTable(client, devMarkerTable)) return;
-    if (await hasTable(client, 'members')) {
+    const { rowCount: tableCount } = await client.query('select from pg_stat_user_tables');
+    if (tableCount !== 0) {
       throw new SetupError(
-        `Database "${name}" holds members but is not marked as a dev database. ` +
+        `Database "${name}" has tables but is not marked as a dev database. ` +
           'Name another database in DATABASE_URL.',
       );
     }

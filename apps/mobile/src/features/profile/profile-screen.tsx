@@ -1,63 +1,79 @@
-import type { MemberProfile } from '@penpal/contract';
-import { router, useLocalSearchParams } from 'expo-router';
-import Feather from 'lucide-react-native/icons/feather';
-import { describeRefusal } from '../../api/error-messages';
-import { useApiQuery } from '../../api/queries';
+import { isRefusal, type MemberProfile } from '@penpal/contract';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import Luggage from 'lucide-react-native/icons/luggage';
+import { useApiPages, useApiQuery } from '../../api/queries';
 import { Button } from '../../ui/button';
+import { formatDay } from '../../ui/dates';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
-import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui/screen';
+import { goBack, Screen, ScreenFooter, ScreenHeader } from '../../ui/screen';
+import { Heading, Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { useOwnMember } from '../accounts/use-me';
 import { ProfileCard } from '../members/profile-card';
+import { openSafetySheet } from '../safety/safety-sheet-host';
+import { PostList } from '../square/post-list';
+import { ProfileAction } from './profile-action';
 
-function ProfileAction({ profile }: { profile: MemberProfile }) {
-  const { connection, writingRefusal, waitUntil } = profile;
-  if (profile.id === useOwnMember().id) {
-    return (
-      <Button
-        label="Edit profile"
-        variant="secondary"
-        onPress={() => router.push('/settings/profile')}
-      />
-    );
-  }
-  if (connection) {
-    const label = connection.state === 'accepted' ? 'Read your letters' : 'See the request';
-    return (
-      <Button
-        label={label}
-        variant="secondary"
-        onPress={() => router.push(`/letters/${connection.id}`)}
-      />
-    );
-  }
-  if (writingRefusal)
-    return (
-      <Notice message={describeRefusal(writingRefusal, { retryAt: waitUntil ?? undefined })} />
-    );
+const backHref = '/picks';
+
+function leaveProfile() {
+  goBack(backHref);
+}
+
+function ProfileSummary({ profile }: { profile: MemberProfile }) {
   return (
-    <Button
-      label="Write a letter"
-      glyph={Feather}
-      onPress={() => router.push(`/write/${profile.id}`)}
-    />
+    <Column>
+      {profile.awayUntil !== null && (
+        <Notice glyph={Luggage} message={`Away until ${formatDay(profile.awayUntil)}.`} />
+      )}
+      <ProfileCard profile={profile} />
+      <Heading variant="postmark" color="pencil" style={{ marginVertical: space.md }}>
+        Posts
+      </Heading>
+    </Column>
   );
 }
 
 export function ProfileScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery('getMember', { id });
-  const profile = query.data;
+  const ownId = useOwnMember().id;
+  const queryOptions = { enabled: useIsFocused() };
+  const profileQuery = useApiQuery('getMember', { id }, queryOptions);
+  const postsQuery = useApiPages('listPosts', { authorId: id }, queryOptions);
+  const profile = profileQuery.data;
+  // A member who has blocked the viewer is not found, and can still be reported.
+  const canReport = profile ? profile.id !== ownId : isRefusal(profileQuery.error, 'not_found');
+
+  function reportMember() {
+    openSafetySheet({
+      member: profile ?? { id, displayName: 'this member' },
+      target: { type: 'user', id },
+      onBlocked: leaveProfile,
+    });
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Profile" backHref="/picks" />
-      <ScreenBody>
-        {profile ? <ProfileCard profile={profile} /> : <QueryPlaceholder query={query} />}
-      </ScreenBody>
-      {profile && (
-        <ScreenFooter>
-          <ProfileAction profile={profile} />
-        </ScreenFooter>
+      <ScreenHeader title="Profile" backHref={backHref}>
+        {canReport && <Button label="Report or block" variant="quiet" onPress={reportMember} />}
+      </ScreenHeader>
+      {profile ? (
+        <>
+          <PostList
+            query={postsQuery}
+            showsAuthors={false}
+            header={<ProfileSummary profile={profile} />}
+            emptyState={<Text color="pencil">Nothing pinned up in the Square yet.</Text>}
+            onAuthorBlocked={leaveProfile}
+          />
+          <ScreenFooter>
+            <ProfileAction profile={profile} />
+          </ScreenFooter>
+        </>
+      ) : (
+        <QueryPlaceholder query={profileQuery} />
       )}
     </Screen>
   );

@@ -3,10 +3,13 @@ import { Notice } from '../../ui/notice';
 import { useSignOut } from '../accounts/sign-out-button';
 import { hasUnsyncedChange } from '../drafts/draft';
 import { useDraftsWithText } from '../drafts/draft-store';
+import { useStoredPostDraft } from '../square/post-draft';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const signOut = useSignOut();
-  const unsyncedDraftCount = useDraftsWithText().filter(hasUnsyncedChange).length;
+  const letterDraftCount = useDraftsWithText().filter(hasUnsyncedChange).length;
+  const postDraftCount = useStoredPostDraft() ? 1 : 0;
+  const unsyncedDraftCount = letterDraftCount + postDraftCount;
   const subject =
     unsyncedDraftCount === 1 ? 'One draft exists' : `${unsyncedDraftCount} drafts exist`;
   return (

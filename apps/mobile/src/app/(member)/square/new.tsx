@@ -1,0 +1,1 @@
+export { PostComposerScreen as default } from '../../../features/square/post-composer-screen';

@@ -11,6 +11,7 @@ import { convertSandboxEvent, sandboxEventSchema } from '../stand-ins/sandbox-st
 import { correspondences } from './correspondences';
 import { getSampleLetterId, type Correspondence } from './correspondences/correspondence';
 import { getSampleMember, sampleMembers } from './members';
+import { seedSampleReports } from './reports';
 import { getSampleId } from './sample-id';
 import {
   createSampleMember,
@@ -82,6 +83,7 @@ export async function seedSamples(context: Context): Promise<void> {
 
     await Promise.all(sampleMembers.map((sample, index) => seedMember(context, sample, index)));
     for (const correspondence of correspondences) await seedCorrespondence(context, correspondence);
+    await seedSampleReports(backdateContext(context, { days: 2 }));
     await client.query(`create table ${seedMarkerTable} ()`);
   } finally {
     // Closing the connection releases the lock.

@@ -1,9 +1,8 @@
 import { countries, getCatalogueName, interests } from '@penpal/contract';
 import escapeHtml from 'escape-html';
 import { correspondences } from '../../samples/correspondences';
+import { sampleModeratorEmail } from '../../samples/reports';
 import { getSampleEmail, hasPremiumStyle, type SampleMember } from '../../samples/sample-member';
-
-const sampleModeratorEmail = 'moderator@samples.example';
 
 function hasLetters({ handle }: SampleMember): boolean {
   return correspondences.some(({ requester, recipient }) =>

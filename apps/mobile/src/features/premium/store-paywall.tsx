@@ -59,7 +59,7 @@ function RenewalTerms() {
         <Button
           label="Terms of use"
           variant="quiet"
-          onPress={() => void Linking.openURL(`${serverUrl}/terms`)}
+          onPress={() => void Linking.openURL(`${serverUrl}/terms#subscription`)}
         />
         <Button label="Privacy notice" variant="quiet" onPress={() => openPublicPage('/privacy')} />
       </Row>

@@ -20,7 +20,9 @@ export interface EnvelopeProps {
   postmark?: PostmarkDetails;
 }
 
-const longNameLength = 14;
+const maxAddresseeFontSize = 17;
+/** The mean advance width of a Latin letter in a name, in em. */
+const letterWidth = 0.54;
 
 const styles = StyleSheet.create({
   envelope: { boxShadow: paperShadow, pointerEvents: 'none' },
@@ -28,25 +30,26 @@ const styles = StyleSheet.create({
 });
 
 function getAddresseeLayout(addressee: string, scale: number): TextStyle {
+  const fittingFontSize = addressArea.width / (addressee.length * letterWidth);
   return {
     left: addressArea.x * scale,
     top: addressArea.y * scale,
     width: addressArea.width * scale,
     lineHeight: addressArea.height * scale,
-    fontSize: (addressee.length > longNameLength ? 11.5 : 17) * scale,
+    fontSize: Math.min(maxAddresseeFontSize, fittingFontSize) * scale,
   };
 }
 
 /** A sealed envelope. Decorative: the control around it carries the accessible name. */
 export function Envelope({ envelopeId, width, addressee, postmark }: EnvelopeProps) {
-  const { paper, labelColor = paper, ink } = envelopeArt[envelopeId];
+  const { paper, labelColor, ink } = envelopeArt[envelopeId];
   const svg = useMemo(() => drawEnvelope(envelopeId), [envelopeId]);
   const scale = width / envelopeSize.width;
   const size = { width, height: envelopeSize.height * scale };
   return (
-    <View aria-hidden style={[styles.envelope, size, { backgroundColor: labelColor }]}>
+    <View aria-hidden style={[styles.envelope, size, { backgroundColor: labelColor ?? paper }]}>
       <Artwork svg={svg} {...size} />
-      {postmark && <Postmark {...postmark} color={ink} />}
+      {postmark && <Postmark {...postmark} color={ink} labelColor={labelColor} />}
       {addressee !== undefined && (
         <Text
           isCentered

@@ -1,10 +1,9 @@
 import { stationeryArt, type MemberSummary, type StationeryId } from '@penpal/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { getCountryName } from '../../ui/catalogue-names';
-import { formatDate } from '../../ui/dates';
 import { Text } from '../../ui/text';
 import { fonts, typography } from '../../ui/theme';
+import { formatDateline } from './dateline';
 import { getFaintInkColor, getInkStyle, Stationery } from './stationery';
 
 interface LetterSheetProps {
@@ -33,11 +32,10 @@ export function LetterSheet({
   style,
 }: LetterSheetProps) {
   const { isTypewritten } = stationeryArt[stationeryId];
-  const date = formatDate(writtenAt);
   return (
     <Stationery stationeryId={stationeryId} style={style}>
       <Text variant="postmark" style={[styles.dateline, { color: getFaintInkColor(stationeryId) }]}>
-        {sender.country ? `${getCountryName(sender.country)}, ${date}` : date}
+        {formatDateline(sender.country, writtenAt)}
       </Text>
       {children}
       <Text

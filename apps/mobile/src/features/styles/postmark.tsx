@@ -11,6 +11,11 @@ export interface PostmarkDetails {
   sentAt: string;
 }
 
+interface PostmarkProps extends PostmarkDetails {
+  color: string;
+  labelColor?: string;
+}
+
 const letteringRadius = 17.2;
 const maxLetteringDegrees = 320;
 const maxDegreesPerLetter = 16;
@@ -18,7 +23,7 @@ const fontSizePerDegree = 0.48;
 const cancellationLines = [3, 7.5, 12, 16.5].map((y) => `M25 ${y}q5-3 10 0t10 0t10 0t8 0`).join('');
 
 /** Covers an envelope, and cancels its stamp with the sender's country around the date. */
-export function Postmark({ country, sentAt, color }: PostmarkDetails & { color: string }) {
+export function Postmark({ country, sentAt, color, labelColor }: PostmarkProps) {
   const letters = [...(country ? getCountryName(country) : 'Pen Pal Letter').toUpperCase()];
   const degreesPerLetter = Math.min(maxDegreesPerLetter, maxLetteringDegrees / letters.length);
   const date = parseISO(sentAt);
@@ -31,6 +36,7 @@ export function Postmark({ country, sentAt, color }: PostmarkDetails & { color: 
       style={StyleSheet.absoluteFill}
     >
       <G transform={`translate(${postmarkArea.x} ${postmarkArea.y}) rotate(-9)`}>
+        {labelColor && <Circle r={postmarkArea.radius + 2} fill={labelColor} />}
         <G fill="none" stroke={color} strokeOpacity={0.65} strokeWidth={0.6}>
           <Circle r={postmarkArea.radius} strokeWidth={1} />
           <Circle r={15} />

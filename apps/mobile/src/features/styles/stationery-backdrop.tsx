@@ -8,10 +8,11 @@ import {
   type StationeryId,
 } from '@penpal/contract';
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/theme';
 import { Artwork } from './artwork';
+import { useMeasuredSize } from './use-measured-size';
 
 const blankLines = Array.from({ length: linesPerTile }, () => '\u00A0').join('\n');
 
@@ -28,15 +29,6 @@ const styles = StyleSheet.create({
   // Without a height of its own, the probe's text would be measured against a short sheet's height.
   probeContainer: { position: 'absolute', width: 100, height: 4000 },
 });
-
-function useMeasuredSize() {
-  const [size, setSize] = useState<Size | null>(null);
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A browser reports 0 for a hidden screen. The last size is right when that screen returns.
-    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
-  }
-  return [size, handleLayout] as const;
-}
 
 interface PartsProps extends Size {
   stationeryId: StationeryId;

@@ -12,7 +12,9 @@ const styles = StyleSheet.create({
 });
 
 /** The typeface and ink for writing on a stationery. */
-export function getInkStyle(stationeryId: StationeryId): TextStyle & { color: string } {
+export function getInkStyle(
+  stationeryId: StationeryId,
+): TextStyle & { color: string; fontSize: number } {
   const { ink, isTypewritten } = stationeryArt[stationeryId];
   return { ...typography.letter, ...(isTypewritten && typewriterFont), color: ink };
 }

@@ -12,13 +12,13 @@ import {
 export const envelopeSize = { width: 250, height: 160 };
 /** Every envelope keeps these two areas clear for the text that the app adds. */
 export const addressArea = { x: 55, y: 109, width: 140, height: 28 };
-export const postmarkArea = { x: 182, y: 38, radius: 24 };
+export const postmarkArea = { x: 178, y: 37, radius: 24 };
 
 export interface EnvelopeArt {
   paper: string;
   /** The inside, which shows while the envelope is being sealed. */
   lining: string;
-  /** The colour under the addressee and the postmark, if it is not `paper`. */
+  /** Backs the addressee and the postmark where the paper is too busy to write on. */
   labelColor?: string;
   ink: string;
   /** The outline of the closed flap, from the top left corner to the top right corner. */

@@ -1,11 +1,4 @@
-import {
-  crescentOutline,
-  drawBlossom,
-  drawConstellation,
-  drawWaveRow,
-  traceLeaf,
-  traceStar,
-} from '../motifs';
+import { crescentOutline, drawBlossom, drawConstellation, drawWaveRow, traceStar } from '../motifs';
 import {
   createRandom,
   drawGroup,
@@ -33,7 +26,6 @@ import {
 
 const cream = '#FBF3DF';
 const gold = '#E2C67F';
-const postmarkCenter: Point = [postmarkArea.x, postmarkArea.y];
 
 const marblingColors = [
   '#1F4257',
@@ -67,6 +59,20 @@ function drawMarbling(): string {
   });
 }
 
+function drawScallopShell(color: string, ribColor: string): string {
+  const hinge: Point = [0, 9];
+  const getRibTip = (index: number) => movePoint([0, -0.5], 170 + (index * 200) / 7, 9);
+  const rim = repeatMarkup(7, (index) => path`A2.8 2.8 0 0 1 ${getRibTip(index + 1)}`);
+  return (
+    fillPath(path`M${hinge}L${getRibTip(0)}${rim}zM-4 5h8l.6 4.5h-9.2z`, color) +
+    strokePath(
+      repeatMarkup(8, (index) => path`M${hinge}L${getRibTip(index)}`),
+      ribColor,
+      0.5,
+    )
+  );
+}
+
 export const marbled: EnvelopeArt = {
   paper: '#2F6F7A',
   lining: '#D3A852',
@@ -74,10 +80,7 @@ export const marbled: EnvelopeArt = {
   ink: '#17324A',
   flap: deepFlap,
   draw({ flap }) {
-    const labels = `M54 103H196a7 7 0 0 0 7 7V136a7 7 0 0 0-7 7H54a7 7 0 0 0-7-7V110a7 7 0 0 0 7-7z${traceCircle(postmarkCenter, postmarkArea.radius + 2.5)}`;
-    const fan = repeatMarkup(7, (index) =>
-      traceLeaf([0, 10], index * 17 - 141, 22 - Math.abs(index - 3) * 3, 13),
-    );
+    const label = 'M54 103H196a7 7 0 0 0 7 7V136a7 7 0 0 0-7 7H54a7 7 0 0 0-7-7V110a7 7 0 0 0 7-7z';
     return [
       defineFoil(),
       drawMarbling(),
@@ -87,14 +90,14 @@ export const marbled: EnvelopeArt = {
         strokePath(tracePolyline(flap.slice(1, -1)), '#0C1F2E', 4, { opacity: 0.45 }),
       ),
       strokePath(tracePolyline(flap.slice(1, -1)), foil, 2.4),
-      drawShadow(labels, 0.14),
-      fillPath(labels, cream),
+      drawShadow(label, 0.14),
+      fillPath(label, cream),
       strokePath(
         'M56.5 106H193.5a10 10 0 0 0 6.5 6.5V133.5a10 10 0 0 0-6.5 6.5H56.5a10 10 0 0 0-6.5-6.5V112.5a10 10 0 0 0 6.5-6.5z',
         '#B8954A',
         0.7,
       ),
-      drawPostage('#8F2F33', fillPath(fan, gold)),
+      drawPostage('#8F2F33', drawScallopShell(gold, '#8F2F33')),
     ];
   },
 };

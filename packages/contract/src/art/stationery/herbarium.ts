@@ -86,8 +86,9 @@ function drawTape(x: number, y: number, angle: number): string {
   );
 }
 
+const minTwoFernWidth = 490;
 const freshGreens = ['#5F7F4E', '#486A42'] as const;
-const fadedGreens = ['#C3C9A2', '#B2BC92'] as const;
+const fadedGreens = ['#A9B585', '#93A474'] as const;
 const driedBrowns = ['#C39A58', '#AD8146'] as const;
 
 export const herbarium: StationeryArt = {
@@ -98,11 +99,15 @@ export const herbarium: StationeryArt = {
   marginBottom: 104,
   frames: [{ inset: 10, width: 1, color: '#D3D2B4' }],
   drawHeader: (width) => [
-    drawGroup(
-      { x: width + 12, y: 58, angle: 8, scale: 0.62, isMirrored: true },
-      drawFern(-30, fadedGreens),
-    ),
-    drawGroup({ x: width - 36, y: 108, angle: -10, scale: 0.85 }, drawWildflower('#8394C4')),
+    width >= minTwoFernWidth
+      ? drawGroup(
+          { x: width - 76, y: 76, angle: 16, scale: 0.8, isMirrored: true },
+          drawFern(36, fadedGreens),
+          drawTape(10, 0, -6),
+        )
+      : '',
+    drawGroup({ x: width - 40, y: 102, angle: -24, scale: 0.7 }, drawWildflower('#D9B65C')),
+    drawGroup({ x: width - 40, y: 100, angle: 3 }, drawWildflower('#8394C4'), drawTape(0, -3, 84)),
     drawGroup({ x: 18, y: 78, angle: -19 }, drawFern(46, freshGreens), drawTape(10, 0, 8)),
   ],
   drawFooter: (width) => [

@@ -1,0 +1,35 @@
+import { CourierPrime_400Regular } from '@expo-google-fonts/courier-prime/400Regular';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
+import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
+import type { MemberSummary } from '@penpal/contract';
+import { Asset } from 'expo-asset';
+import { callApi } from '../../api/call-api';
+import type { BookFontUrls } from './book-styles';
+import { createBookHtml, type ArrivedLetter, type Book } from './create-book-html';
+import { loadFontUrl, printBook } from './print-book';
+
+async function fetchBook(connectionId: string, viewer: MemberSummary): Promise<Book> {
+  let page = await callApi('readThread', { id: connectionId });
+  const letters = [...page.items];
+  while (page.nextCursor) {
+    page = await callApi('readThread', { id: connectionId, cursor: page.nextCursor });
+    letters.push(...page.items);
+  }
+  const arrivedLetters = letters.filter((letter): letter is ArrivedLetter => letter.body !== null);
+  return { viewer, penPal: page.connection.member, letters: arrivedLetters.reverse() };
+}
+
+async function loadFontUrls(): Promise<BookFontUrls> {
+  return {
+    letter: await loadFontUrl(Asset.fromModule(Literata_400Regular)),
+    letterItalic: await loadFontUrl(Asset.fromModule(Literata_400Regular_Italic)),
+    heading: await loadFontUrl(Asset.fromModule(Fraunces_600SemiBold)),
+    postmark: await loadFontUrl(Asset.fromModule(CourierPrime_400Regular)),
+  };
+}
+
+export async function exportBook(connectionId: string, viewer: MemberSummary): Promise<void> {
+  const [book, fontUrls] = await Promise.all([fetchBook(connectionId, viewer), loadFontUrls()]);
+  await printBook(createBookHtml(book, fontUrls));
+}

@@ -9,7 +9,7 @@ import { createPost } from '@penpal/server/features/square/create-post';
 import { sub, type Duration } from 'date-fns';
 import { convertSandboxEvent, sandboxEventSchema } from '../stand-ins/sandbox-store';
 import { correspondences } from './correspondences';
-import { getSampleLetterId, type Correspondence } from './correspondences/correspondence';
+import type { Correspondence } from './correspondences/correspondence';
 import { getSampleMember, sampleMembers } from './members';
 import { seedSampleReports } from './reports';
 import { getSampleId } from './sample-id';
@@ -20,7 +20,8 @@ import {
   type SampleMember,
 } from './sample-member';
 
-const seedMarkerTable = 'dev_seed_marker';
+/** Lists the ids of the seeded letters. Its existence marks a completed seed. */
+export const seedMarkerTable = 'dev_seeded_letters';
 
 function backdateContext(context: Context, age: Duration): Context {
   return { ...context, clock: { now: () => sub(context.clock.now(), age) } };
@@ -57,7 +58,7 @@ async function seedCorrespondence(context: Context, correspondence: Corresponden
       sender === correspondence.requester ? [requester, recipient] : [recipient, requester];
     const letterContext = backdateContext(context, { days: daysAgo });
     const { letter, connection } = await sendLetter(letterContext, writer, {
-      id: getSampleLetterId(correspondence, index),
+      id: getSampleId(`letter/${correspondence.requester}/${correspondence.recipient}/${index}`),
       recipientId: reader.id,
       body,
       ...getSampleMember(sender).styles,
@@ -84,7 +85,7 @@ export async function seedSamples(context: Context): Promise<void> {
     await Promise.all(sampleMembers.map((sample, index) => seedMember(context, sample, index)));
     for (const correspondence of correspondences) await seedCorrespondence(context, correspondence);
     await seedSampleReports(backdateContext(context, { days: 2 }));
-    await client.query(`create table ${seedMarkerTable} ()`);
+    await client.query(`create table ${seedMarkerTable} as select id from letters`);
   } finally {
     // Closing the connection releases the lock.
     client.release(true);

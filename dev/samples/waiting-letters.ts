@@ -6,10 +6,10 @@ import { sendLetter } from '@penpal/server/features/letters/send-letter';
 import { isPremium } from '@penpal/server/features/members/viewer';
 import { sql } from 'kysely';
 import { composeAnswer } from './compose-answer';
-import { seededLetterIds } from './correspondences';
 import { listSampleAccounts } from './sample-accounts';
 import { getSampleId } from './sample-id';
 import { getSampleViewer, hasPremiumStyle } from './sample-member';
+import { seedMarkerTable } from './seed-samples';
 
 export type WaitingLetter = Awaited<ReturnType<typeof listWaitingLetters>>[number];
 
@@ -36,7 +36,7 @@ export async function listWaitingLetters(context: Context) {
       )`.as('answerCount'),
     ])
     .where(sql<boolean>`letters.recipient_id = any(${sampleMemberIds})`)
-    .where('letters.id', 'not in', seededLetterIds)
+    .where(sql<boolean>`letters.id not in (select id from ${sql.table(seedMarkerTable)})`)
     .where('letters.state', '=', 'sent')
     .where('connections.state', 'in', ['pending', 'accepted'])
     .whereRef('letters.createdAt', '=', 'connections.lastLetterAt')

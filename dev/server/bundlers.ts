@@ -35,6 +35,8 @@ export function startMetro({ port, serverUrl, isOnLan }: MetroOptions) {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Otherwise Expo writes a tsconfig.json into dev/mobile.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       // Where CI is set, Expo turns off Fast Refresh.
       CI: '0',
     },

@@ -29,7 +29,13 @@ export function startSeededServer({ metroUrl, ...options }: SeededServerOptions)
       });
       registerDevPage(app, context, inbox);
       // The web app calls its own origin, so the browser must load it from this server.
-      if (metroUrl) app.register(fastifyHttpProxy, { upstream: metroUrl, websocket: true });
+      if (metroUrl) {
+        app.register(fastifyHttpProxy, {
+          upstream: metroUrl,
+          websocket: true,
+          disableRequestLogging: true,
+        });
+      }
     },
   });
 }

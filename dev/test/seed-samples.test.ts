@@ -1,19 +1,19 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createAccount } from '../../apps/server/test/support/members';
 import { startTestServer } from '../../apps/server/test/support/test-server';
-import { correspondences, seededLetterIds } from '../samples/correspondences';
+import { correspondences } from '../samples/correspondences';
 import { sampleMembers } from '../samples/members';
 import { listSampleAccounts } from '../samples/sample-accounts';
 import { getSampleEmail } from '../samples/sample-member';
-import { seedSamples } from '../samples/seed-samples';
+import { seedMarkerTable, seedSamples } from '../samples/seed-samples';
 
+const letterBodies = correspondences.flatMap(({ letters }) => letters.map(({ body }) => body));
+const postTexts = sampleMembers.map((sample) => sample.post);
 const expectedCounts = {
   members: sampleMembers.length,
   posts: sampleMembers.length,
-  letters: seededLetterIds.length,
+  letters: letterBodies.length,
 };
-const letterBodies = correspondences.flatMap(({ letters }) => letters.map(({ body }) => body));
-const postTexts = sampleMembers.map((sample) => sample.post);
 
 let server;
 beforeEach(async () => {
@@ -61,7 +61,7 @@ test('the next seed completes an interrupted one', async () => {
 
 test('a seed interrupted just before its marker can be repeated', async () => {
   await seedSamples(server.context);
-  await server.context.pool.query('drop table dev_seed_marker');
+  await server.context.pool.query(`drop table ${seedMarkerTable}`);
 
   await seedSamples(server.context);
 

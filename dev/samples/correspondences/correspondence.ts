@@ -1,5 +1,3 @@
-import { getSampleId } from '../sample-id';
-
 export interface SampleLetter {
   sender: string;
   daysAgo: number;
@@ -12,8 +10,4 @@ export interface Correspondence {
   recipient: string;
   /** Oldest first. The last letter stays unread. */
   letters: SampleLetter[];
-}
-
-export function getSampleLetterId({ requester, recipient }: Correspondence, index: number): string {
-  return getSampleId(`letter/${requester}/${recipient}/${index}`);
 }

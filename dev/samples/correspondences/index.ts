@@ -1,5 +1,4 @@
 import { amaraAndHollis } from './amara-and-hollis';
-import { getSampleLetterId } from './correspondence';
 import { harukaAndKenji } from './haruka-and-kenji';
 import { inesAndOskar } from './ines-and-oskar';
 import { kofiAndWren } from './kofi-and-wren';
@@ -18,7 +17,3 @@ export const correspondences = [
   mateoAndInes,
   wrenAndTomas,
 ];
-
-export const seededLetterIds = correspondences.flatMap((correspondence) =>
-  correspondence.letters.map((_letter, index) => getSampleLetterId(correspondence, index)),
-);

@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { space } from './theme';
 
-/** Leaves room for a KeyboardFooter between the caret and the keyboard. */
-const caretClearance = 150;
+/** The KeyboardFooter of the screen in front. Its height grows with notices and the text size. */
+const useFooter = create(() => ({ height: 0 }));
 
-/** A ScrollView that keeps the caret above the keyboard. */
+/** A ScrollView that keeps the caret above the keyboard and any KeyboardFooter. */
 export function KeyboardScrollView(props: ScrollViewProps) {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={caretClearance}
+      bottomOffset={useFooter().height + space.xxl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       {...props}
@@ -20,8 +23,19 @@ export function KeyboardScrollView(props: ScrollViewProps) {
 
 /** Moves up with the keyboard. */
 export function KeyboardFooter({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    if (!isFocused) return;
+    useFooter.setState({ height });
+    return () => useFooter.setState({ height: 0 });
+  }, [isFocused, height]);
+
   return (
-    <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }}>
+    <KeyboardStickyView
+      offset={{ opened: useSafeAreaInsets().bottom }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {children}
     </KeyboardStickyView>
   );

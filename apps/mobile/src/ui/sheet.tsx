@@ -2,38 +2,57 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  BottomSheetTextInput,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ComponentType } from 'react';
-import { BackHandler, Keyboard, View, type TextInputProps } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet } from './open-sheets';
 import { SheetHeader, sheetStyles, type SheetProps } from './sheet-header';
+import { SheetTextInput } from './sheet-text-input';
 import { TextInputContext } from './text-field';
 import { radius, space, useColors } from './theme';
 
+// The sheet's container starts below the status bar, which the backdrop must dim too.
+const styles = StyleSheet.create({ backdrop: { top: '-100%' } });
+
 function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      style={[props.style, styles.backdrop]}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+function ModalSheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    // Without this, a sheet that unmounts before its opening animation stays on screen.
+    return () => modal?.dismiss();
+  }, []);
+
+  // Subscribed once, because Android's back button goes to the newest subscription.
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <BottomSheetModal
@@ -42,22 +61,27 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       onDismiss={() => modalRef.current && onClose()}
       accessible={false}
       stackBehavior="push"
-      topInset={insets.top + space.xl}
+      topInset={space.xl}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.paper, borderRadius: radius.sheet }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
     >
       <BottomSheetScrollView
-        aria-modal
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <SheetHeader title={title} onClose={onClose} />
-        <TextInputContext value={BottomSheetTextInput as ComponentType<TextInputProps>}>
+        <TextInputContext value={SheetTextInput}>
           <View style={sheetStyles.body}>{children}</View>
         </TextInputContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet that is open for as long as it is mounted and its screen is in front. */
+export function Sheet(props: SheetProps) {
+  // Sheets are drawn above the navigator, so this one would cover a screen opened over its own.
+  return useIsFocused() ? <ModalSheet {...props} /> : null;
 }

@@ -3,7 +3,7 @@ import { serverUrl } from '../../api/server-url';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 
-export function openPublicPage(path: '/rules' | '/privacy'): void {
+export function openPublicPage(path: '/rules' | '/privacy' | '/terms'): void {
   void Linking.openURL(serverUrl + path);
 }
 

@@ -1,27 +1,46 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
 import { SwitchRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { layoutStyles, space } from '../../ui/theme';
 import { useServiceInfo } from '../accounts/use-me';
 import { usePushStatus, useSetPushEnabled } from './use-push-status';
 
-function describeStatus(isAvailable: boolean, isBlocked: boolean): string {
-  if (!isAvailable) return 'Not available here. New letters show as a badge on Mailbox.';
-  if (isBlocked) return "Turned off in your phone's settings. Tap to open them.";
-  return 'When a letter arrives. Never its words or its sender.';
+/** For a browser, and for a server without push. */
+function BadgeOnlyRow() {
+  return (
+    <Row style={{ paddingVertical: space.sm }}>
+      <Icon glyph={Bell} color="pencil" />
+      <View style={layoutStyles.fill}>
+        <Text>Notifications</Text>
+        <Text variant="caption" color="pencil">
+          Here, new letters show as a badge on Mailbox.
+        </Text>
+      </View>
+    </Row>
+  );
 }
 
 export function NotificationsRow() {
+  const hasPush = useServiceInfo()?.hasPush;
   const status = usePushStatus();
   const setPushEnabled = useSetPushEnabled();
-  const isAvailable = useServiceInfo()?.hasPush === true && status !== undefined;
+  if (!hasPush || !status) return <BadgeOnlyRow />;
+
+  const detail =
+    status.permission === 'blocked'
+      ? "Turned off in your phone's settings. Tap to open them."
+      : 'When a letter arrives. Never its words or its sender.';
   return (
     <>
       <SwitchRow
         label="Notifications"
-        detail={describeStatus(isAvailable, status?.permission === 'blocked')}
+        detail={detail}
         glyph={Bell}
-        isOn={isAvailable && status.isOn}
-        isDisabled={!isAvailable}
+        isOn={status.isOn}
         onChange={(isEnabled) => setPushEnabled.mutate(isEnabled)}
       />
       <ErrorNotice error={setPushEnabled.error} />

@@ -1,4 +1,4 @@
-import { limits } from '@penpal/contract';
+import { endpoints, limits } from '@penpal/contract';
 import type { Context } from '@penpal/server/context';
 import { hasTable } from '@penpal/server/db/dev-marker';
 import { acceptRequest } from '@penpal/server/features/letters/answer-request';
@@ -57,12 +57,13 @@ async function seedCorrespondence(context: Context, correspondence: Corresponden
     const [writer, reader] =
       sender === correspondence.requester ? [requester, recipient] : [recipient, requester];
     const letterContext = backdateContext(context, { days: daysAgo });
-    const { letter, connection } = await sendLetter(letterContext, writer, {
+    const input = endpoints.sendLetter.input.parse({
       id: getSampleId(`letter/${correspondence.requester}/${correspondence.recipient}/${index}`),
       recipientId: reader.id,
       body,
       ...getSampleMember(sender).styles,
     });
+    const { letter, connection } = await sendLetter(letterContext, writer, input);
 
     const isAnswered = index < correspondence.letters.length - 1;
     if (isAnswered) {

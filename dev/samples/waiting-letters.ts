@@ -1,4 +1,4 @@
-import { defaultEnvelopeId, defaultStationeryId, Refusal } from '@penpal/contract';
+import { endpoints, Refusal } from '@penpal/contract';
 import type { Context } from '@penpal/server/context';
 import { acceptRequest } from '@penpal/server/features/letters/answer-request';
 import { openLetter } from '@penpal/server/features/letters/open-letter';
@@ -58,14 +58,14 @@ export async function answerWaitingLetter(context: Context, letterId: string) {
   await openLetter(context, viewer, { id: letter.id });
   if (letter.isRequest) await acceptRequest(context, viewer, { id: letter.connectionId });
 
-  const hasLapsed = hasPremiumStyle(sample) && !isPremium(viewer, context.clock.now());
-  const defaultStyles = { stationeryId: defaultStationeryId, envelopeId: defaultEnvelopeId };
-  await sendLetter(context, viewer, {
+  const hasPremiumLapsed = hasPremiumStyle(sample) && !isPremium(viewer, context.clock.now());
+  const answer = endpoints.sendLetter.input.parse({
     // Derived from the letter, so that a double click sends one answer.
     id: getSampleId(`answer/${letter.id}`),
     recipientId: letter.senderId,
     body: composeAnswer(sample, letter.senderName, letter.answerCount),
-    ...(hasLapsed ? defaultStyles : sample.styles),
+    ...(hasPremiumLapsed ? {} : sample.styles),
   });
+  await sendLetter(context, viewer, answer);
   return letter;
 }

@@ -4,4 +4,3 @@ export * from './portrait-stamp';
 export { drawStationery, drawStationeryParts, stationeryArt } from './stationery';
 export { linesPerTile, ornamentHeight, sideMarginRatio } from './stationery/stationery-art';
 export { createSvg, prefixSvgIds, type Point, type Size } from './svg';
-export { splitGraphemes } from 'unicode-segmenter/grapheme';

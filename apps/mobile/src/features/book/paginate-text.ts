@@ -11,7 +11,9 @@ export interface PageCapacity {
   isMonospaced: boolean;
 }
 
-interface Token extends TextBlock {
+type PageBlock = Pick<TextBlock, 'text' | 'direction'>;
+
+interface Token extends PageBlock {
   width: number;
   startsLine: boolean;
 }
@@ -96,8 +98,8 @@ function countTokensOnPage(tokens: Token[], { lineCount, lineWidth }: PageCapaci
   return tokens.length;
 }
 
-function joinTokens(tokens: Token[]): TextBlock[] {
-  const blocks: TextBlock[] = [];
+function joinTokens(tokens: Token[]): PageBlock[] {
+  const blocks: PageBlock[] = [];
   for (const { text, direction } of tokens) {
     const lastBlock = blocks.at(-1);
     if (lastBlock?.direction === direction) lastBlock.text += text;
@@ -110,9 +112,9 @@ function joinTokens(tokens: Token[]): TextBlock[] {
  * Splits `text` into pages, each ending with a whole sentence where one ends near its bottom.
  * A paragraph keeps its direction across a page break.
  */
-export function paginateText(text: string, capacity: PageCapacity): TextBlock[][] {
+export function paginateText(text: string, capacity: PageCapacity): PageBlock[][] {
   const tokens = splitByDirection(text).flatMap((block) => splitTokens(block, capacity));
-  const pages: TextBlock[][] = [];
+  const pages: PageBlock[][] = [];
   while (tokens.length > 0) {
     const blocks = joinTokens(tokens.splice(0, countTokensOnPage(tokens, capacity)));
     if (blocks.length > 0) pages.push(blocks);

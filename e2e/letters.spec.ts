@@ -1,4 +1,6 @@
-import { createMember, createRequest, expect, test } from './support/fixtures';
+import { readDeviceStorage, waitForCachedText } from './support/device-storage';
+import { createMember, createRequest, expect, sendLetter, test } from './support/fixtures';
+import { createAdaAndBen } from './support/pen-pals';
 import {
   getButton,
   getVisibleText,
@@ -47,3 +49,28 @@ test(
     await expect(getButton(page, 'Reply')).toHaveCount(0);
   },
 );
+
+test('a thread restored from the cache picks up a new letter', async ({ openApp, server }) => {
+  const { ada, ben, threadPath } = await createAdaAndBen(server, letterText);
+  const page = await openApp(ada, threadPath);
+  await waitForCachedText(page, letterText);
+  await sendLetter(ben, ada);
+
+  await page.reload();
+
+  await expect(getButton(page, 'Open the letter from Ben')).toBeVisible();
+});
+
+test("a block removes the blocker's letters from the other member's cache", async ({
+  openApp,
+  server,
+}) => {
+  const { ada, ben, threadPath } = await createAdaAndBen(server, letterText);
+  const page = await openApp(ada, threadPath);
+  await waitForCachedText(page, letterText);
+  await ben.call('blockMember', { memberId: ada.id });
+
+  await page.goto('/settings');
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(letterText);
+});

@@ -43,8 +43,9 @@ export function useApiPages<Name extends PagedEndpointName>(
     ...options,
     queryKey: [name, input],
     queryFn: ({ pageParam }): Promise<Output<Name>> =>
-      callApi(name, { ...input, cursor: pageParam }),
-    initialPageParam: (input as { cursor?: string }).cursor,
+      callApi(name, { ...input, cursor: pageParam ?? undefined }),
+    // Null and not undefined, because the stored cache is JSON.
+    initialPageParam: (input as { cursor?: string }).cursor ?? null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
   });
 }

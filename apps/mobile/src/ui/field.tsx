@@ -29,8 +29,9 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
           {hint}
         </Text>
       )}
-      {children}
+      {/* Above the input, where the keyboard cannot cover it. */}
       <FieldError error={error} />
+      {children}
     </Column>
   );
 }

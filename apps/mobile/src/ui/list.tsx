@@ -2,7 +2,7 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { Page } from '@penpal/contract';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/connectivity';
 import { Button } from './button';
 import { QueryPlaceholder, Spinner } from './query-placeholder';
@@ -29,6 +29,11 @@ const styles = StyleSheet.create({
   header: { paddingTop: space.md },
   item: { paddingBottom: space.md },
   footer: { paddingBottom: space.xl },
+});
+
+// The list's web version would pass this on to a DOM element.
+const phoneListProps = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled' as const },
 });
 
 function ListCell({ style, children }: { style: object; children: ReactNode }) {
@@ -76,7 +81,7 @@ export function List<Item extends { id: string }>({
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshList}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
+      {...phoneListProps}
     />
   );
 }
@@ -89,9 +94,11 @@ interface PagedListProps<Item> extends CommonListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   query,
   emptyState,
+  header,
   footer,
   ...props
 }: PagedListProps<Item>) {
+  const isOutdated = useIsOnline() && query.isRefetchError && query.data !== undefined;
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   function loadNextPage() {
@@ -107,6 +114,19 @@ export function PagedList<Item extends { id: string }>({
     <List
       {...props}
       items={items}
+      header={
+        <>
+          {header}
+          {isOutdated && (
+            <Button
+              label="This may be out of date. Refresh"
+              variant="quiet"
+              isBusy={query.isFetching}
+              onPress={() => void query.refetch()}
+            />
+          )}
+        </>
+      }
       emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
       footer={query.hasNextPage ? nextPageControl : footer}
       onRefresh={query.refetch}

@@ -9,6 +9,9 @@ export const exportSections = [
   'drafts',
   'posts',
   'blocks',
+  'reports',
+  'notices',
+  'purchases',
 ] as const;
 export type ExportSection = (typeof exportSections)[number];
 

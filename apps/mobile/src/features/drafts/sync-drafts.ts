@@ -12,9 +12,10 @@ async function pushDraft(store: DraftStore, pushedDraft: LocalDraft, onFoundSent
     baseRevision: pushedDraft.syncedRevision,
   });
 
+  const isAccepted = serverDraft.revision === pushedDraft.revision;
   await store.updateDraft(pushedDraft.recipientId, (storedDraft) => {
     let draft = storedDraft;
-    if (draft && serverDraft.revision === pushedDraft.revision) {
+    if (draft && isAccepted) {
       draft = { ...draft, syncedRevision: serverDraft.revision };
     }
     if (isSent && draft?.body === pushedDraft.body) {
@@ -23,6 +24,8 @@ async function pushDraft(store: DraftStore, pushedDraft: LocalDraft, onFoundSent
     }
     return reconcileDraft(draft, serverDraft, randomUUID());
   });
+  // The draft now builds on the server's revision, so it can be pushed again.
+  if (!isAccepted) store.requestSync();
 }
 
 function shouldPushDraft(draft: LocalDraft, serverDrafts: Draft[]): boolean {

@@ -13,6 +13,15 @@ type ProfileInput = RequestInput<'saveProfile'>;
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;
 
+const fieldDescriptions: Record<string, string> = {
+  displayName: 'your name',
+  country: 'your country',
+  interests: 'your interests',
+  bio: '“About you”',
+  firstLetterQuestion: 'your question',
+  acceptsTerms: 'the agreement',
+};
+
 function getDefaultValues(member: OwnMember | null): ProfileInput {
   return {
     displayName: member?.displayName ?? '',
@@ -60,7 +69,10 @@ export function useProfileForm(member: OwnMember | null) {
 
   const { errors, isDirty } = form.formState;
   let errorMessage: string | undefined;
-  if (Object.keys(errors).length > 0) errorMessage = 'Please check the marked fields.';
+  const invalidFields = Object.keys(errors).map(
+    (name) => fieldDescriptions[name] ?? 'the marked field',
+  );
+  if (invalidFields.length > 0) errorMessage = `Please check ${invalidFields.join(', ')}.`;
   else if (mutation.error && Object.keys(getFieldErrors(mutation.error)).length === 0)
     errorMessage = describeError(mutation.error);
 

@@ -45,7 +45,7 @@ export function PicksScreen() {
   return (
     <Screen>
       <ScreenHeader title="Today's picks" subtitle={picks && formatDay(picks.date)} />
-      <RestrictionNotice />{' '}
+      <RestrictionNotice />
       <List
         items={picks?.items ?? []}
         renderItem={(pick) => <PickCard pick={pick} />}

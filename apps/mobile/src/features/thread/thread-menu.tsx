@@ -1,5 +1,6 @@
 import type { Connection } from '@penpal/contract';
 import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
@@ -10,7 +11,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
+import { ErrorNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
+import { useExportBook } from '../book/use-export-book';
 import { paceDescriptions } from '../letters/paces';
 import { SafetySheet } from '../safety/safety-sheet';
 import { FarewellSheet } from './farewell-sheet';
@@ -20,6 +23,7 @@ export function ThreadMenu({ connection }: { connection: Connection }) {
   const { id, member, actions } = connection;
   const [openSheet, setOpenSheet] = useState<'menu' | 'pace' | 'farewell' | 'safety' | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  const exportBook = useExportBook();
 
   function openScreen(href: string) {
     closeSheet();
@@ -52,7 +56,13 @@ export function ThreadMenu({ connection }: { connection: Connection }) {
                 onPress={() => setOpenSheet('pace')}
               />
             )}
-
+            <ListRow
+              label="Export as a book"
+              detail={exportBook.isPending ? 'Binding your letters…' : undefined}
+              glyph={BookOpen}
+              isDisabled={exportBook.isPending}
+              onPress={() => exportBook.mutate(id)}
+            />
             {actions.includes('end') && (
               <ListRow
                 label="End correspondence"
@@ -67,6 +77,7 @@ export function ThreadMenu({ connection }: { connection: Connection }) {
               onPress={() => setOpenSheet('safety')}
             />
           </View>
+          <ErrorNotice error={exportBook.error} />
         </Sheet>
       )}
       {openSheet === 'pace' && <PaceSheet connection={connection} onClose={closeSheet} />}

@@ -81,4 +81,38 @@ export const queriesBySection: Record<ExportSection, SelectSection> = {
       .selectFrom('blocks')
       .select(['blockedId as id', 'createdAt'])
       .where('blockerId', '=', viewerId),
+
+  reports: (db, viewerId) =>
+    db
+      .selectFrom('reports')
+      .innerJoin('cases', 'cases.id', 'reports.caseId')
+      .select([
+        'reports.id',
+        'reports.createdAt',
+        'cases.targetType',
+        'reports.reason',
+        'reports.note',
+      ])
+      .where('reports.reporterId', '=', viewerId),
+
+  notices: (db, viewerId) =>
+    db
+      .selectFrom('restrictions')
+      .select(['id', 'createdAt', 'kind', 'reason', 'appealText', 'liftedAt'])
+      .where('memberId', '=', viewerId),
+
+  purchases: (db, viewerId) =>
+    db
+      .selectFrom('storeTransactions')
+      .innerJoin('storeSubscriptions', 'storeSubscriptions.id', 'storeTransactions.subscriptionId')
+      .select([
+        // The page cursor needs a UUID.
+        sql<string>`md5(transaction_id)::uuid`.as('id'),
+        'purchasedAt as createdAt',
+        'transactionId',
+        'productId',
+        'expiresAt',
+        'isRevoked',
+      ])
+      .where('memberId', '=', viewerId),
 };

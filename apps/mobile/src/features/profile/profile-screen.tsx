@@ -63,7 +63,7 @@ export function ProfileScreen() {
         <>
           <PostList
             query={postsQuery}
-            showsAuthors={false}
+            isOnProfile
             header={<ProfileSummary profile={profile} />}
             emptyState={<Text color="pencil">Nothing pinned up in the Square yet.</Text>}
             onAuthorBlocked={leaveProfile}

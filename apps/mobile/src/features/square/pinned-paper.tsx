@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { Card } from '../../ui/layout';
-import { space, useColors, useIsWideLayout } from '../../ui/theme';
+import { createStyles, space, useColors } from '../../ui/theme';
 
 function Pin({ color }: { color: string }) {
   return (
@@ -44,22 +44,41 @@ const variants = [
   { Fastener: Tape, color: 'moss', rotate: '0.4deg', alignSelf: 'flex-start' },
 ] as const;
 
-const styles = StyleSheet.create({
-  paper: { width: '100%', marginTop: space.md, paddingTop: space.xl, paddingBottom: space.xs },
-  widePaper: { width: '86%' },
+const useStyles = createStyles((colors) => ({
+  paper: {
+    width: '100%',
+    marginTop: space.md,
+    paddingTop: space.xl,
+    paddingBottom: space.xs,
+    borderWidth: 1,
+    borderColor: colors.rule,
+  },
+  staggeredPaper: { width: '86%' },
   fastener: { position: 'absolute', top: -space.md, alignSelf: 'center' },
-});
+}));
 
-/** A piece of paper, fastened slightly askew. The same `uuid` always gives the same look. */
-export function PinnedPaper({ uuid, children }: { uuid: string; children: ReactNode }) {
+interface PinnedPaperProps {
+  /** A non-negative integer that chooses the fastener and the angle. */
+  seed?: number;
+  /** Narrower than its column, and set to one side. */
+  isStaggered?: boolean;
+  role?: 'article';
+  children: ReactNode;
+}
+
+/** A piece of paper, fastened slightly askew. */
+export function PinnedPaper({ seed = 0, isStaggered, role, children }: PinnedPaperProps) {
   const colors = useColors();
-  const isWide = useIsWideLayout();
-  const variantIndex = parseInt(uuid.slice(-4), 16) % variants.length;
-  const { Fastener, color, rotate, alignSelf } = variants[variantIndex] ?? variants[0];
+  const styles = useStyles();
+  const { Fastener, color, rotate, alignSelf } = variants[seed % variants.length] ?? variants[0];
   return (
     <Card
-      role="article"
-      style={[styles.paper, isWide && styles.widePaper, { alignSelf, transform: [{ rotate }] }]}
+      role={role}
+      style={[
+        styles.paper,
+        isStaggered && styles.staggeredPaper,
+        { alignSelf, transform: [{ rotate }] },
+      ]}
     >
       <View aria-hidden style={styles.fastener}>
         <Fastener color={colors[color]} />

@@ -11,7 +11,7 @@ import { formatTimeAgo } from '../../ui/dates';
 import { Row } from '../../ui/layout';
 import { MemberText } from '../../ui/member-text';
 import { Text } from '../../ui/text';
-import { createStyles, fonts, layoutStyles, space } from '../../ui/theme';
+import { createStyles, fonts, layoutStyles, space, useIsWideLayout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOwnMember } from '../accounts/use-me';
 import { MemberHeading } from '../members/member-heading';
@@ -55,18 +55,24 @@ function PostText({ text }: { text: string }) {
 
 interface PostCardProps {
   post: Post;
-  showsAuthor: boolean;
+  /** A profile names the author already. */
+  isOnProfile?: boolean;
   onReport: (post: Post) => void;
   onDelete: (post: Post) => void;
 }
 
-export function PostCard({ post, showsAuthor, onReport, onDelete }: PostCardProps) {
+export function PostCard({ post, isOnProfile, onReport, onDelete }: PostCardProps) {
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const ownInterests = useOwnMember().interests;
   const { author, actions } = post;
   return (
-    <PinnedPaper uuid={post.id}>
-      {showsAuthor && (
+    <PinnedPaper
+      role="article"
+      seed={parseInt(post.id.slice(-4), 16)}
+      isStaggered={isWide && !isOnProfile}
+    >
+      {!isOnProfile && (
         <Touchable role="link" onPress={() => router.push(`/members/${author.id}`)}>
           <MemberHeading member={author} stampWidth={40} />
         </Touchable>

@@ -8,11 +8,11 @@ import { PostCard } from './post-card';
 type PagedPostListProps = ComponentProps<typeof PagedList<Post>>;
 
 interface PostListProps extends Omit<PagedPostListProps, 'renderItem' | 'estimatedItemSize'> {
-  showsAuthors: boolean;
+  isOnProfile?: boolean;
   onAuthorBlocked?: () => void;
 }
 
-export function PostList({ showsAuthors, onAuthorBlocked, ...listProps }: PostListProps) {
+export function PostList({ isOnProfile, onAuthorBlocked, ...listProps }: PostListProps) {
   // Held here, because a virtualised row can unmount while its sheet is open.
   const [postToDelete, setPostToDelete] = useState<Post | null>(null);
 
@@ -28,7 +28,7 @@ export function PostList({ showsAuthors, onAuthorBlocked, ...listProps }: PostLi
         renderItem={(post) => (
           <PostCard
             post={post}
-            showsAuthor={showsAuthors}
+            isOnProfile={isOnProfile}
             onReport={reportPost}
             onDelete={setPostToDelete}
           />

@@ -9,7 +9,6 @@ import { useApiPages } from '../../api/queries';
 import { Button, IconButton } from '../../ui/button';
 import { getInterestName } from '../../ui/catalogue-names';
 import { EmptyState } from '../../ui/empty-state';
-import { Card } from '../../ui/layout';
 import { ErrorNotice } from '../../ui/notice';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -17,6 +16,7 @@ import { showToast } from '../../ui/toast';
 import { RestrictionNotice } from '../safety/restriction-notice';
 import { InterestFilter } from './interest-filter';
 import { Noticeboard } from './noticeboard';
+import { PinnedPaper } from './pinned-paper';
 import { dropOlderPostPages } from './post-cache';
 import { PostList } from './post-list';
 import { useLastCreatedPostId } from './use-create-post';
@@ -32,13 +32,13 @@ function NewPostButton() {
 
 function NoPosts({ interest }: { interest: string | undefined }) {
   return (
-    <Card>
+    <PinnedPaper>
       <EmptyState
         glyph={Pin}
         title={interest ? `Nothing about ${getInterestName(interest)} yet` : 'The board is empty'}
         message="Be the first. Choose New post and pin up a moment from your day."
       />
-    </Card>
+    </PinnedPaper>
   );
 }
 
@@ -79,7 +79,6 @@ function SquareFeed() {
           // A new key starts the list at its top.
           key={`${interest}/${refreshCount}`}
           query={query}
-          showsAuthors
           header={query.isRefetchError && isOnline && <ErrorNotice error={query.error} />}
           emptyState={<NoPosts interest={interest} />}
           footer={

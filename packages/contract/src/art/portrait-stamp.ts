@@ -43,8 +43,10 @@ export function getMonogram(displayName: string): string | null {
   );
   if (!grapheme) return null;
   const capital = grapheme.toUpperCase();
-  // Some capitals are two letters: ß becomes SS.
-  return capital.length === grapheme.length ? capital : grapheme;
+  // ß becomes two letters, and Georgian names never start with a capital.
+  const hasInitialCapital =
+    capital.length === grapheme.length && !/\p{Script=Georgian}/u.test(grapheme);
+  return hasInitialCapital ? capital : grapheme;
 }
 
 const outline = tracePerforation(stampSize, 6);
@@ -59,7 +61,7 @@ export function drawPortraitStamp(color: string, hasNib: boolean): string {
   return createSvg(
     stampSize,
     fillPath(outline, stampPaper),
-    strokePath(outline, '#B3A78E', 0.7),
+    strokePath(outline, '#A3967C', 0.8),
     fillPath(traceRect(stampBorder, stampBorder, 49, 61), color),
     strokePath(engraving, stampPaper, 0.5, { opacity: 0.24 }),
     fillPath(medallion, color),

@@ -5,19 +5,18 @@ import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regul
 import type { MemberSummary } from '@penpal/contract';
 import { Asset } from 'expo-asset';
 import { callApi } from '../../api/call-api';
+import { fetchAllItems } from '../../api/queries';
 import type { BookFontUrls } from './book-styles';
 import { createBookHtml, type ArrivedLetter, type Book } from './create-book-html';
 import { loadFontUrl, printBook } from './print-book';
 
 async function fetchBook(connectionId: string, viewer: MemberSummary): Promise<Book> {
-  let page = await callApi('readThread', { id: connectionId });
-  const letters = [...page.items];
-  while (page.nextCursor) {
-    page = await callApi('readThread', { id: connectionId, cursor: page.nextCursor });
-    letters.push(...page.items);
-  }
+  const firstPage = await callApi('readThread', { id: connectionId });
+  const letters = await fetchAllItems(async (cursor) =>
+    cursor ? callApi('readThread', { id: connectionId, cursor }) : firstPage,
+  );
   const arrivedLetters = letters.filter((letter): letter is ArrivedLetter => letter.body !== null);
-  return { viewer, penPal: page.connection.member, letters: arrivedLetters.reverse() };
+  return { viewer, penPal: firstPage.connection.member, letters: arrivedLetters.reverse() };
 }
 
 async function loadFontUrls(): Promise<BookFontUrls> {

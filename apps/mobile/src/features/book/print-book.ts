@@ -1,7 +1,8 @@
 import type { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { getExportDirectory } from '../../api/export-directory';
 
 /** A5 in points. It is one point taller than the book's page, so rounding adds no blank page. */
 const paperSize = { width: 420, height: 595 };
@@ -17,8 +18,7 @@ export async function loadFontUrl(font: Asset): Promise<string> {
 export async function printBook(html: string): Promise<void> {
   // Android would otherwise apply the system's text size, and overfill the pages.
   const { uri } = await printToFileAsync({ html, ...paperSize, textZoom: 100 });
-  // The receiving app may read the file after shareAsync resolves, so the next export replaces it.
-  const pdf = new File(Paths.cache, 'Letters.pdf');
+  const pdf = new File(getExportDirectory(), 'Letters.pdf');
   await new File(uri).move(pdf, { overwrite: true });
   await shareAsync(pdf.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

@@ -35,14 +35,27 @@
 }
 
 .sheet {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px 24px;
   padding: clamp(16px, 3vw, 28px);
 }
 
-.sheet-header {
+.sheet > .stack {
+  flex: 1 1 18rem;
+}
+
+.author {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 16px;
+  align-items: baseline;
+  gap: 8px 40px;
+  padding-block: 10px;
+  overflow-wrap: anywhere;
+}
+
+.author dl {
+  flex: 1 1 40rem;
 }
 
 /* A perforated stamp: the padding shows a row of punched holes along each edge. */

@@ -7,6 +7,7 @@ a {
   color: var(--airmail);
   font-weight: 600;
   text-underline-offset: 3px;
+  overflow-wrap: anywhere;
 }
 
 button,

@@ -6,4 +6,5 @@
 @import './text.css';
 @import './controls.css';
 @import './layout.css';
+@import './tables.css';
 @import './cases.css';

@@ -44,10 +44,6 @@ main.entry .paper {
   align-items: end;
 }
 
-.filters > p {
-  margin-inline-start: auto;
-}
-
 .centered {
   align-self: center;
 }
@@ -60,6 +56,16 @@ main.entry .paper {
 @media (width >= 60rem) {
   .columns {
     grid-template-columns: minmax(0, 1fr) 31rem;
+  }
+
+  .sticky {
+    position: sticky;
+    top: 16px;
+    align-self: start;
+  }
+
+  .filters > p {
+    margin-inline-start: auto;
   }
 }
 
@@ -136,42 +142,8 @@ main.entry .paper {
   border-top: 1px solid var(--rule);
 }
 
-.table-scroll {
-  padding: 0;
-  overflow-x: auto;
-}
-
-table {
-  width: 100%;
-  min-width: 42rem;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  height: var(--target-size);
-  padding: 6px 16px;
-  text-align: start;
-}
-
-tbody tr {
-  position: relative;
-  border-top: 1px solid var(--rule);
-}
-
-tbody tr:hover,
-tbody tr:focus-within {
-  background: color-mix(in srgb, var(--desk) 50%, var(--paper));
-}
-
-.row-link {
-  color: inherit;
-  text-decoration: none;
-}
-
-/* Makes the whole row the link's target. */
-.row-link::after {
-  content: '';
-  position: absolute;
-  inset: 0;
+@media (width < 45rem) {
+  .wide-only {
+    display: none;
+  }
 }

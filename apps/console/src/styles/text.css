@@ -25,9 +25,9 @@ time {
 }
 
 dl {
-  display: grid;
-  grid-template-columns: auto minmax(0, 1fr);
-  gap: 4px 16px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 32px;
 }
 
 dt,
@@ -36,6 +36,7 @@ dt,
   color: var(--pencil);
 }
 
+dt,
 .caption {
   font-size: 0.875rem;
 }

@@ -27,7 +27,7 @@ export const reasonLabels: Record<DecisionReason, string> = {
   sexual: 'Sexual',
   underage: 'Underage',
   other: 'Other',
-  no_violation: 'No rule broken',
+  no_violation: 'No breach',
   insufficient_evidence: 'Unproven',
   second_chance: 'Second chance',
 };

@@ -40,7 +40,7 @@ export function PagedTable<Item extends { id: string }>(props: PagedTableProps<I
   }
   return (
     <>
-      <div className="paper table-scroll" role="group" aria-label={label} tabIndex={0}>
+      <div className="paper table-frame">
         <table aria-label={label}>
           <thead>
             <tr>

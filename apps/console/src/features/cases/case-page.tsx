@@ -9,6 +9,7 @@ import { RelativeTime } from '../../ui/time';
 import {
   AppealsSection,
   AuthorSection,
+  CurrentPhotoSection,
   DecisionsSection,
   EvidenceSection,
   ReportsSection,
@@ -56,16 +57,17 @@ function CaseView({ detail }: { detail: CaseDetail }) {
         <ActiveRestrictions detail={detail} />
       </p>
       <ErrorMessage error={decide.error} />
+      <AuthorSection detail={detail} />
       <div className="columns">
         <div className="stack">
           <AppealsSection detail={detail} />
           <EvidenceSection detail={detail} />
+          <CurrentPhotoSection detail={detail} />
           <ReportsSection detail={detail} />
           <DecisionsSection detail={detail} />
         </div>
-        <div className="stack">
+        <div className="sticky">
           <DecisionPanel detail={detail} isDisabled={isBusy} onDecide={decide.mutate} />
-          <AuthorSection detail={detail} />
         </div>
       </div>
     </>

@@ -109,25 +109,30 @@ export function DecisionsSection({ detail }: SectionProps) {
   );
 }
 
-export function AuthorSection({ detail }: SectionProps) {
-  const { author, currentPhotoDataUrl } = detail;
-  const isPhotoInEvidence = detail.evidence.at(-1)?.photoDataUrl === currentPhotoDataUrl;
+export function AuthorSection({ detail: { author } }: SectionProps) {
   return (
-    <Section title="Author">
-      <div className="paper stack">
-        <Link className="name" to={`/members/${author.id}`}>
+    <section className="paper author" aria-label="Author">
+      <div>
+        <h2>Author</h2>
+        <Link to={`/members/${author.id}`}>
           <bdi>{author.displayName}</bdi>
         </Link>
-        <MemberHistoryList history={author} />
-        {currentPhotoDataUrl && !isPhotoInEvidence && (
-          <figure>
-            <img className="stamp" src={currentPhotoDataUrl} alt="The author's current portrait" />
-            <figcaption className="caption">
-              The photo has changed since the report. Remove photo removes this one.
-            </figcaption>
-          </figure>
-        )}
       </div>
+      <MemberHistoryList history={author} />
+    </section>
+  );
+}
+
+export function CurrentPhotoSection({ detail }: SectionProps) {
+  const { currentPhotoDataUrl } = detail;
+  const isPhotoInEvidence = detail.evidence.at(-1)?.photoDataUrl === currentPhotoDataUrl;
+  if (!currentPhotoDataUrl || isPhotoInEvidence) return null;
+  return (
+    <Section title="Current photo">
+      <figure className="paper row">
+        <img className="stamp" src={currentPhotoDataUrl} alt="The author's current portrait" />
+        <figcaption>This is not the reported photo. Remove photo removes this one.</figcaption>
+      </figure>
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import type { CaseSummary } from '@penpal/contract';
 import { Link, useLocation } from 'react-router';
 import type { PagedQuery } from '../../api/use-paged-query';
-import { caseStateLabels, reasonLabels, targetTypeLabels } from '../../ui/labels';
+import { caseStateLabels, formatCount, reasonLabels, targetTypeLabels } from '../../ui/labels';
 import { PagedTable, type Column } from '../../ui/paged-table';
 import { RelativeTime } from '../../ui/time';
 
@@ -40,7 +40,7 @@ function CaseLink({ summary }: { summary: CaseSummary }) {
 const columns: Column<CaseSummary>[] = [
   { header: 'Case', renderCell: (summary) => <CaseLink summary={summary} /> },
   { header: 'Reasons', renderCell: (summary) => <ReasonBadges reasons={summary.reasons} /> },
-  { header: 'Reports', renderCell: (summary) => summary.reportCount },
+  { header: 'Reports', renderCell: (summary) => formatCount(summary.reportCount, 'report') },
   { header: 'State', renderCell: (summary) => <StateLabel summary={summary} /> },
   {
     header: 'Since',

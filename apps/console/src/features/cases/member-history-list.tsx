@@ -1,4 +1,5 @@
 import { countries, getCatalogueName, type MemberHistory } from '@penpal/contract';
+import type { ReactNode } from 'react';
 import { describeOutcomes, formatCount, restrictionLabels } from '../../ui/labels';
 import { RelativeTime } from '../../ui/time';
 
@@ -20,27 +21,29 @@ export function MemberStatus({ history }: { history: MemberHistory }) {
   );
 }
 
+function Fact({ term, children }: { term: string; children: ReactNode }) {
+  return (
+    <div>
+      <dt>{term}</dt>
+      <dd>{children}</dd>
+    </div>
+  );
+}
+
 export function MemberHistoryList({ history }: { history: MemberHistory }) {
   return (
     <dl>
-      <dt>Status</dt>
-      <dd>
+      <Fact term="Status">
         <MemberStatus history={history} />
-      </dd>
-      <dt>Joined</dt>
-      <dd>
+      </Fact>
+      <Fact term="Joined">
         <RelativeTime value={history.joinedAt} />
-      </dd>
-      <dt>Stated age</dt>
-      <dd>{history.age ?? 'Unknown'}</dd>
-      <dt>Country</dt>
-      <dd>{describeCountry(history)}</dd>
-      <dt>Cases against</dt>
-      <dd>{describeOutcomes(history.casesAgainst)}</dd>
-      <dt>Reports made</dt>
-      <dd>{describeOutcomes(history.reportsMade)}</dd>
-      <dt>Text refused</dt>
-      <dd>{formatCount(history.refusedTextCount, 'time')}</dd>
+      </Fact>
+      <Fact term="Stated age">{history.age ?? 'Unknown'}</Fact>
+      <Fact term="Country">{describeCountry(history)}</Fact>
+      <Fact term="Cases against">{describeOutcomes(history.casesAgainst)}</Fact>
+      <Fact term="Reports made">{describeOutcomes(history.reportsMade)}</Fact>
+      <Fact term="Text refused">{formatCount(history.refusedTextCount, 'time')}</Fact>
     </dl>
   );
 }

@@ -11,32 +11,32 @@ export function SnapshotSheet({
 }) {
   const { content, photoDataUrl } = snapshot;
   return (
-    <article className="paper sheet stack">
-      <div className="sheet-header">
+    <article className="paper sheet">
+      <div className="stack">
         <div>
           <p className="postmark">{caption}</p>
           <p className="name">
             <bdi>{content.authorName}</bdi>
           </p>
         </div>
-        {photoDataUrl && <img className="stamp" src={photoDataUrl} alt="The member's portrait" />}
+        {content.text ? (
+          <p className="member-text letter">{content.text}</p>
+        ) : (
+          <p className="muted">This profile has no bio.</p>
+        )}
+        {content.question && (
+          <div>
+            <p className="postmark">Question for a first letter</p>
+            <p className="member-text">{content.question}</p>
+          </div>
+        )}
+        {content.interests.length > 0 && (
+          <p className="muted">
+            {content.interests.map((id) => getCatalogueName(interests, id)).join(' · ')}
+          </p>
+        )}
       </div>
-      {content.text ? (
-        <p className="member-text letter">{content.text}</p>
-      ) : (
-        <p className="muted">This profile has no bio.</p>
-      )}
-      {content.question && (
-        <div>
-          <p className="postmark">Question for a first letter</p>
-          <p className="member-text">{content.question}</p>
-        </div>
-      )}
-      {content.interests.length > 0 && (
-        <p className="muted">
-          {content.interests.map((id) => getCatalogueName(interests, id)).join(' · ')}
-        </p>
-      )}
+      {photoDataUrl && <img className="stamp" src={photoDataUrl} alt="The member's portrait" />}
     </article>
   );
 }

@@ -54,7 +54,7 @@ export function SignInPage() {
         isPending={requestCode.isPending}
         onSubmit={requestCode.mutate}
       />
-      <p className="muted">Each case and member that you open is recorded in the audit log.</p>
+      <p className="muted">Everything you open is recorded in the audit log.</p>
     </EntryLayout>
   );
 }

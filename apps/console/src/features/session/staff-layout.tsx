@@ -58,7 +58,7 @@ export function StaffLayout() {
             />
             Shortcuts
           </label>
-          <span className="muted">{session.data.email}</span>
+          <span className="muted wide-only">{session.data.email}</span>
           <button disabled={signOut.isPending} onClick={() => signOut.mutate()}>
             Sign out
           </button>

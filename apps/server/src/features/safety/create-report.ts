@@ -69,7 +69,7 @@ function updateReportSummary(transaction: Database, caseId: string) {
 export async function createReport(context: Context, viewer: Viewer, input: ReportInput) {
   const { reason, note } = input;
   // Read before the lock, so that an author who deletes the content meanwhile cannot void the report.
-  const snapshot = await readSnapshot(context.db, input, viewer.id);
+  const snapshot = await readSnapshot(context.db, input, viewer.id, context.clock.now());
   const { authorId } = snapshot;
   if (authorId === viewer.id) {
     throw new Refusal('invalid_input', {

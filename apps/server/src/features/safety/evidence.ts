@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { formerMemberName, Refusal, type EvidenceContent } from '@penpal/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../db/connection';
+import { selectLettersOfConnection } from '../members/visibility';
 import type { Target } from './cases';
 
 /** A profile, post or letter as it is now. */
@@ -37,13 +39,15 @@ async function readPostSnapshot(db: Database, postId: string): Promise<Snapshot>
   return readTextSnapshot(db, post.authorId, post.text, post.tags);
 }
 
-async function readLetterSnapshot(db: Database, letterId: string, recipientId: string) {
-  const letter = await db
-    .selectFrom('letters')
-    .select(['senderId', 'body'])
-    .where('id', '=', letterId)
-    .where('recipientId', '=', recipientId)
-    .executeTakeFirstOrThrow(createNotFoundRefusal);
+async function readLetterSnapshot(db: Database, letterId: string, recipientId: string, now: Date) {
+  const connectionId = sql<string>`(
+    select connection_id from letters where id = ${letterId} and recipient_id = ${recipientId}
+  )`;
+  const letter = await selectLettersOfConnection(db, connectionId, recipientId, now)
+    .select(['letter.senderId', 'letter.body'])
+    .where('letter.id', '=', letterId)
+    .executeTakeFirst();
+  if (!letter?.body) throw createNotFoundRefusal();
   return readTextSnapshot(db, letter.senderId, letter.body, []);
 }
 
@@ -55,17 +59,22 @@ async function readTextSnapshot(db: Database, authorId: string, text: string, in
 }
 
 /**
- * Ignores visibility, because reporting stays possible after a block by either side. The snapshot
- * goes only to staff. A letter is found only for its recipient.
+ * Ignores blocks, because reporting stays possible after a block by either side. The snapshot
+ * goes only to staff. A letter is found only for its recipient, and only once it has arrived.
  */
-export function readSnapshot(db: Database, target: Target, reporterId: string): Promise<Snapshot> {
+export function readSnapshot(
+  db: Database,
+  target: Target,
+  reporterId: string,
+  now: Date,
+): Promise<Snapshot> {
   switch (target.targetType) {
     case 'user':
       return readProfileSnapshot(db, target.targetId);
     case 'post':
       return readPostSnapshot(db, target.targetId);
     case 'letter':
-      return readLetterSnapshot(db, target.targetId, reporterId);
+      return readLetterSnapshot(db, target.targetId, reporterId, now);
   }
 }
 

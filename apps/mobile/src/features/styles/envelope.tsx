@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Text } from '../../ui/text';
 import { fonts, paperShadow } from '../../ui/theme';
-import { Artwork } from './artwork';
+import { Artwork, scaleSize } from './artwork';
 import { Postmark, type PostmarkDetails } from './postmark';
 
 export interface EnvelopeProps {
@@ -45,7 +45,7 @@ export function Envelope({ envelopeId, width, addressee, postmark }: EnvelopePro
   const { paper, labelColor, ink } = envelopeArt[envelopeId];
   const svg = useMemo(() => drawEnvelope(envelopeId), [envelopeId]);
   const scale = width / envelopeSize.width;
-  const size = { width, height: envelopeSize.height * scale };
+  const size = scaleSize(envelopeSize, width);
   return (
     <View aria-hidden style={[styles.envelope, size, { backgroundColor: labelColor ?? paper }]}>
       <Artwork svg={svg} {...size} />

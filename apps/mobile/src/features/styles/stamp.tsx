@@ -12,7 +12,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../api/server-url';
 import { Text } from '../../ui/text';
 import { fonts } from '../../ui/theme';
-import { Artwork } from './artwork';
+import { Artwork, scaleSize } from './artwork';
 
 interface StampProps {
   /** `photoUrl` is a path on the server, or the URI of a photo that is not uploaded yet. */
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
 export function Stamp({ member, width }: StampProps) {
   const { photoUrl, isFormer } = member;
   const scale = width / stampSize.width;
-  const size = { width, height: stampSize.height * scale };
+  const size = scaleSize(stampSize, width);
   const monogram = isFormer ? null : getMonogram(member.displayName);
   const color = isFormer ? formerMemberStampColor : getStampColor(member.id);
   return (

@@ -41,13 +41,10 @@ function Parts({ stationeryId, width, height, tileHeight }: PartsProps) {
     () => drawStationeryParts(stationeryId, width, tileHeight / linesPerTile),
     [stationeryId, width, tileHeight],
   );
-  const renderPart = (markup: string, partHeight: number) => (
-    <Artwork
-      svg={createSvg({ width, height: partHeight }, markup)}
-      width={width}
-      height={partHeight}
-    />
-  );
+  function renderPart(markup: string, partHeight: number) {
+    const size = { width: Math.ceil(width), height: Math.ceil(partHeight) };
+    return <Artwork svg={createSvg(size, markup)} {...size} />;
+  }
   return (
     <>
       {tile &&

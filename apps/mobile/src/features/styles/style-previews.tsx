@@ -9,7 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MemberText } from '../../ui/member-text';
 import { paperShadow, typography } from '../../ui/theme';
-import { Artwork } from './artwork';
+import { Artwork, scaleSize } from './artwork';
 import { getInkStyle } from './stationery';
 
 const thumbnailSheetSize = { width: 290, height: 350 };
@@ -31,7 +31,7 @@ export function StationeryThumbnail({
   children,
 }: StationeryThumbnailProps) {
   const svg = useMemo(() => drawStationery(stationeryId, sheetSize), [stationeryId, sheetSize]);
-  const size = { width, height: (width * sheetSize.height) / sheetSize.width };
+  const size = scaleSize(sheetSize, width);
   return (
     <View
       aria-hidden

@@ -109,8 +109,9 @@ export const fieldNotebook: StationeryArt = {
     );
     return [
       strokePath(rows, '#B9BA9B', 1.5, { dashes: `1.5 ${pitch - 1.5}` }),
-      fillPath(traceRect(0, 0, 17, height), '#DFDAC0'),
-      fillPath(traceRect(0, 0, 15, height), '#55684A'),
+      // The binding overlaps the next tile, so that a fractional height leaves no seam.
+      fillPath(traceRect(0, 0, 17, height + 1), '#DFDAC0'),
+      fillPath(traceRect(0, 0, 15, height + 1), '#55684A'),
       strokePath(path`M8 3V${height}`, '#E9E0BF', 1.2, { dashes: `${pitch - 6} 6` }),
     ];
   },

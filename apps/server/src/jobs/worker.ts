@@ -22,7 +22,7 @@ export function createRunnerOptions(context: Context): RunnerOptions {
         job ? 'job failed' : 'job worker error',
       );
     }),
-    // Only batched results are written again after a lost connection.
+    // Without batching, a failure to record a job's result is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
@@ -49,6 +49,12 @@ async function startRunner(context: Context) {
     ]),
   });
   let isRunning = true;
+  // The pool shuts itself down after failing to record a result. That shutdown may never finish,
+  // so nothing waits for it. `stop` also ends the runner's cron.
+  runner.events.once('pool:fatalError', () => {
+    isRunning = false;
+    runner.stop().catch(() => undefined);
+  });
   runner.events.once('stop', () => (isRunning = false));
   return {
     isRunning: () => isRunning,
@@ -65,7 +71,6 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
   async function superviseRunner() {
     while (await sleep(supervisionIntervalMs, true, { signal }).catch(() => false)) {
       try {
-        // A runner stops by itself when a database outage outlasts its retries.
         if (!runner.isRunning()) runner = await startRunner(context);
         await unlockAbandonedJobs(context);
       } catch (error) {

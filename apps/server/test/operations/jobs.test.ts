@@ -92,3 +92,23 @@ test('a worker runs jobs after its database connections were terminated', async 
 
   await expect.poll(() => listJobs(server), { timeout: 30_000 }).toEqual([]);
 });
+
+test("a worker carries on after it failed to record a job's result", async () => {
+  server.clock.set(new Date());
+  await pool.query(`
+    create sequence delete_count;
+    create function fail_first_delete() returns trigger language plpgsql as $$
+    begin
+      if nextval('delete_count') = 1 then raise exception 'simulated failure'; end if;
+      return null;
+    end $$;
+    create trigger fail_first_delete before delete on graphile_worker._private_jobs
+      execute function fail_first_delete()`);
+  for (let index = 0; index < 200; index++) await enqueueTestJob();
+
+  onTestFinished(await startWorker(server.context));
+
+  const countUnstartedJobs = async () =>
+    (await listJobs(server)).filter((job) => job.attemptCount === 0).length;
+  await expect.poll(countUnstartedJobs, { timeout: 30_000, interval: 500 }).toBe(0);
+});

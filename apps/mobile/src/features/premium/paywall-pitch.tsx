@@ -19,12 +19,13 @@ function explainPaywall(reason: PaywallReason | undefined, member: OwnMember) {
   if (member.isPremium) {
     return { title: 'You have Premium', message: 'Everything on the desk is yours to use.' };
   }
+  if (reason === 'limit' && member.quota.lettersLeft === 0) {
+    return {
+      title: `You've sent today's ${limits.freeLettersPerDay} free letters`,
+      message: `They come back ${formatMoment(member.quota.resetsAt)}, and your draft is saved. With Premium you can send it now.`,
+    };
+  }
   switch (reason) {
-    case 'limit':
-      return {
-        title: `You've sent today's ${limits.freeLettersPerDay} free letters`,
-        message: `They come back ${formatMoment(member.quota.resetsAt)}, and your draft is saved. With Premium you can send it now.`,
-      };
     case 'style':
       return {
         title: 'That style is part of Premium',

@@ -4,7 +4,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { View } from 'react-native';
 import type { Plan } from '../../services/purchase-provider';
 import { Icon } from '../../ui/icon';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { createStyles, layoutStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -30,13 +30,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.paper,
   },
   selectedPlan: { borderColor: colors.wax },
-  priceLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
+  price: { flexGrow: 1, alignItems: 'flex-end' },
 }));
 
 export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps) {
@@ -60,20 +54,22 @@ export function PlanPicker({ plans, selectedId, onSelect }: PlanPickerProps) {
               color={isSelected ? 'wax' : 'pencil'}
               size={24}
             />
-            <View style={layoutStyles.fill}>
-              <View style={styles.priceLine}>
+            <Row gap="xs" isWrapping style={layoutStyles.fill}>
+              <View style={layoutStyles.shrink}>
                 <Text variant="heading">{formatPeriod(plan.period)}</Text>
-                <Text variant="heading">{plan.price}</Text>
+                {introOffer !== null && (
+                  <Text variant="caption" color="moss">
+                    {introOffer}
+                  </Text>
+                )}
               </View>
-              <View style={styles.priceLine}>
-                <Text variant="caption" color="moss">
-                  {introOffer}
-                </Text>
+              <View style={styles.price}>
+                <Text variant="heading">{plan.price}</Text>
                 <Text variant="caption" color="pencil">
                   {formatFrequency(plan.period)}
                 </Text>
               </View>
-            </View>
+            </Row>
           </Touchable>
         );
       })}

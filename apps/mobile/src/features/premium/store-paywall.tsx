@@ -1,9 +1,8 @@
 import type { PremiumProductId } from '@penpal/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
-import { serverUrl } from '../../api/server-url';
 import type { Plan, PurchaseProvider } from '../../services/purchase-provider';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
@@ -17,6 +16,7 @@ import { useOwnMember } from '../accounts/use-me';
 import { PaywallPitch } from './paywall-pitch';
 import { PlanPicker } from './plan-picker';
 import { describeCharges } from './plan-text';
+import { PremiumOverview } from './premium-overview';
 import {
   describeCheckoutError,
   messagesByOutcome,
@@ -56,11 +56,7 @@ function RenewalTerms() {
         ends. You can cancel at any time in your App Store settings.
       </Text>
       <Row gap="sm" isWrapping style={styles.links}>
-        <Button
-          label="Terms of use"
-          variant="quiet"
-          onPress={() => void Linking.openURL(`${serverUrl}/terms#subscription`)}
-        />
+        <Button label="Terms of use" variant="quiet" onPress={() => openPublicPage('/terms')} />
         <Button label="Privacy notice" variant="quiet" onPress={() => openPublicPage('/privacy')} />
       </Row>
     </Column>
@@ -87,16 +83,8 @@ export function StorePaywall({ purchaseProvider }: { purchaseProvider: PurchaseP
     });
   }
 
-  if (isPremium) {
-    return (
-      <Screen>
-        <ScreenHeader title="Premium" backHref="/settings" />
-        <ScreenBody>
-          <PaywallPitch />
-        </ScreenBody>
-      </Screen>
-    );
-  }
+  // Not in the parent: this component must stay mounted for the callback above to run.
+  if (isPremium) return <PremiumOverview />;
   return (
     <Screen>
       <ScreenHeader title="Premium" backHref="/settings">

@@ -1,5 +1,4 @@
 import {
-  drawStationery,
   envelopeStyles,
   getCatalogueName,
   stationeryStyles,
@@ -9,10 +8,10 @@ import {
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
-import { paperShadow, space } from '../../ui/theme';
-import { Artwork } from '../styles/artwork';
+import { space } from '../../ui/theme';
 import { Envelope } from '../styles/envelope';
 import { getInkStyle } from '../styles/stationery';
+import { StationeryThumbnail } from '../styles/style-previews';
 
 interface StyleSample {
   stationeryId: StationeryId;
@@ -53,17 +52,15 @@ const styleSamples: StyleSample[] = [
   },
 ];
 
-/** The art is drawn at the size of a phone's sheet, then scaled down. */
-const drawingSize = { width: 330, height: 380 };
-const sheetSize = { width: 132, height: 152 };
+const sheetWidth = 128;
 const envelopeWidth = 100;
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -space.lg },
   samples: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
   picture: { width: 142, height: 176 },
-  sheet: { ...sheetSize, boxShadow: paperShadow, transform: [{ rotate: '-2deg' }] },
-  sampleText: { position: 'absolute', top: 34, left: 16, right: 16, fontSize: 9, lineHeight: 14 },
+  sheet: { width: sheetWidth, transform: [{ rotate: '-2deg' }] },
+  sampleText: { position: 'absolute', top: 44, left: 16, right: 16, fontSize: 9, lineHeight: 14 },
   envelope: { position: 'absolute', right: 0, bottom: space.sm, transform: [{ rotate: '4deg' }] },
 });
 
@@ -74,10 +71,11 @@ function SampleView({ stationeryId, envelopeId, text }: StyleSample) {
     <View accessible role="img" aria-label={`${stationeryName} paper, ${envelopeName} envelope`}>
       <View style={styles.picture}>
         <View style={styles.sheet}>
-          <Artwork svg={drawStationery(stationeryId, drawingSize)} {...sheetSize} />
-          <Text allowFontScaling={false} style={[getInkStyle(stationeryId), styles.sampleText]}>
-            {text}
-          </Text>
+          <StationeryThumbnail stationeryId={stationeryId} width={sheetWidth}>
+            <Text allowFontScaling={false} style={[getInkStyle(stationeryId), styles.sampleText]}>
+              {text}
+            </Text>
+          </StationeryThumbnail>
         </View>
         <View style={styles.envelope}>
           <Envelope envelopeId={envelopeId} width={envelopeWidth} />

@@ -31,8 +31,8 @@ test('a report leads to a decision, an appeal, and what each member sees @consol
   const consolePage = await openApp(null, '/console', { viewport: laptopViewport });
 
   await test.step('a member reports the post', async () => {
-    await pressButton(reporterPage, /^Report or block/);
-    await pressButton(reporterPage, /^Report this post/);
+    await pressButton(reporterPage, 'Report this post or block Dex');
+    await pressButton(reporterPage.getByRole('dialog'), /^Report this post/);
     await reporterPage.getByRole('radio', { name: /^Spam/ }).click();
     await reporterPage.getByLabel('Note').fill('This is an advert.');
     await pressButton(reporterPage, 'Report');

@@ -89,7 +89,7 @@ main.entry .paper {
 }
 
 .masthead {
-  gap: 0 32px;
+  gap: 6px 32px;
   padding: 13px clamp(16px, 3vw, 32px) 8px;
   background-color: var(--paper);
   box-shadow: var(--paper-shadow);

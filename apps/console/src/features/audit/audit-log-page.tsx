@@ -10,11 +10,11 @@ import { UrlFilter, useUrlFilter } from '../../ui/url-filter';
 
 const scopes = ['decisions'] as const;
 
-function IdLink({ path, id }: { path: string; id: string | null }) {
+function IdLink({ noun, path, id }: { noun: string; path: string; id: string | null }) {
   return (
     id && (
-      <Link className="id" to={`${path}/${id}`}>
-        {id.slice(0, 8)}
+      <Link to={`${path}/${id}`}>
+        {noun} <span className="id">{id.slice(0, 8)}</span>
       </Link>
     )
   );
@@ -29,8 +29,11 @@ const columns: Column<AuditEntry>[] = [
       reason ? <strong>{auditActionLabels[action]}</strong> : auditActionLabels[action],
   },
   { header: 'Reason', renderCell: ({ reason }) => reason && reasonLabels[reason] },
-  { header: 'Case', renderCell: (entry) => <IdLink path="/cases" id={entry.caseId} /> },
-  { header: 'Member', renderCell: (entry) => <IdLink path="/members" id={entry.memberId} /> },
+  { header: 'Case', renderCell: (entry) => <IdLink noun="Case" path="/cases" id={entry.caseId} /> },
+  {
+    header: 'Member',
+    renderCell: (entry) => <IdLink noun="Member" path="/members" id={entry.memberId} />,
+  },
 ];
 
 export function AuditLogPage() {

@@ -25,6 +25,11 @@ const buttonsByAction: Record<DecisionAction, { label: string; shortcut: string 
   reopen: { label: 'Reopen', shortcut: 'o' },
 };
 
+const suspensionHintsByReason: Partial<Record<ReportReason, string>> = {
+  scam: 'A suspension for a scam warns everyone this member wrote to.',
+  underage: "Only a suspension stops all of this member's letters.",
+};
+
 function getDefaultViolation({ reasons }: CaseDetail): ReportReason {
   return reasons.includes('underage') ? 'underage' : (reasons[0] ?? 'other');
 }
@@ -40,6 +45,7 @@ export function DecisionPanel({ detail, isDisabled, onDecide }: DecisionPanelPro
   const [violation, setViolation] = useState(getDefaultViolation(detail));
   const [clearance, setClearance] = useState<ClearanceReason>('no_violation');
 
+  const suspensionHint = suspensionHintsByReason[violation];
   const isAllowed = (action: DecisionAction) => detail.actions.includes(action);
   const enforcements = enforcementActions
     .filter(isAllowed)
@@ -74,11 +80,7 @@ export function DecisionPanel({ detail, isDisabled, onDecide }: DecisionPanelPro
               onSelect={setViolation}
             />
             <div className="actions enforcement">{enforcements.map(renderButton)}</div>
-            {violation === 'scam' && isAllowed('suspend') && (
-              <p className="caption">
-                A suspension for a scam warns everyone this member wrote to.
-              </p>
-            )}
+            {suspensionHint && isAllowed('suspend') && <p className="caption">{suspensionHint}</p>}
           </div>
         )}
         {clearances.length > 0 && (

@@ -1,6 +1,6 @@
 import { limits, Refusal, type Input } from '@penpal/contract';
 import type { Context } from '../../context';
-import { enforceSignInMailLimits, type Visitor } from '../accounts/request-sign-in';
+import { enforceSignInMailLimits, sendSignInMail, type Visitor } from '../accounts/request-sign-in';
 import { createSignInAttempt, redeemCode, redeemLink } from '../accounts/sign-in-attempts';
 import { appendAuditEntry } from './audit-log';
 import { findStaff } from './manage-staff';
@@ -26,16 +26,11 @@ export async function requestStaffSignIn(
         `Use either one within ${limits.signInMinutes} minutes, and do not share it.`,
       ]
     : ['This address has no access to the moderation console of Pen Pal Letter.'];
-  const text = [...paragraphs, 'If you did not ask to sign in, you can ignore this email.'].join(
-    '\n\n',
-  );
-  const outcome = await context.services.mailer
-    .send({ to: email, subject: 'Sign in to the moderation console', text })
-    .catch((error: unknown) => {
-      context.logger.error({ err: error }, 'staff sign-in mail failed');
-      throw new Refusal('mail_unavailable');
-    });
-  if (outcome === 'rejected') throw new Refusal('mail_rejected');
+  await sendSignInMail(context, {
+    to: email,
+    subject: 'Sign in to the moderation console',
+    paragraphs,
+  });
   return { attemptId };
 }
 

@@ -24,6 +24,8 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/test/native/support/environment.mjs',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/set-up-device.ts'],
+    // Metro loads this package's source, whose worklets differ from those of its CommonJS build.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       `/node_modules/(?!${compiledPackagePrefixes.join('|')})`,

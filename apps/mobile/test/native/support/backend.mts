@@ -1,4 +1,5 @@
 // Runs in Node, outside Jest's sandbox. Tests reach the result as the `backend` global.
+import sharp from 'sharp';
 import { createAppStoreVerifier } from '../../../../server/src/adapters/app-store-verifier';
 import { createAppleIdentity } from '../../../../server/src/adapters/apple-identity';
 import {
@@ -9,6 +10,11 @@ import { startAppleServer } from '../../../../server/test/support/apple-server';
 import * as letters from '../../../../server/test/support/letters';
 import * as members from '../../../../server/test/support/members';
 import { startTestServer } from '../../../../server/test/support/test-server';
+
+function createJpeg() {
+  const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } });
+  return image.jpeg().toBuffer();
+}
 
 export async function startBackend() {
   const server = await startTestServer();
@@ -24,6 +30,7 @@ export async function startBackend() {
     appStore,
     buildTransaction,
     fetch,
+    createJpeg,
     stop: () => Promise.all([server.stop(), apple.stop()]),
   };
 }

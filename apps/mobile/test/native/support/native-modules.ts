@@ -1,6 +1,7 @@
 // Doubles of Expo's native modules. The libraries' own JavaScript runs on top of them.
 import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
+import { resetStoreKit, storeKitModule } from './store-kit-module';
 
 const nativeEvents = new EventEmitter();
 
@@ -11,6 +12,7 @@ function addListener(eventName, listener) {
 
 function createDeviceState() {
   return {
+    hasNetwork: true,
     keychain: new Map(),
     pushToken: 'device-token',
     permission: { granted: false, canAskAgain: true },
@@ -28,6 +30,7 @@ export const device = createDeviceState();
 
 export function resetDevice() {
   Object.assign(device, createDeviceState());
+  resetStoreKit();
 }
 
 export function issuePushToken(pushToken) {
@@ -58,6 +61,7 @@ export const nativeModules = {
   ExpoAppleAuthentication: {
     requestAsync: async (options) => device.showAppleSheet(options),
   },
+  ExpoIap: storeKitModule,
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key) => device.keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value, key) => device.keychain.set(key, value),

@@ -1,8 +1,10 @@
 // Replaces what only a phone has. The app's own modules, the router and the server are real.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
-import { nativeModules, resetDevice } from './native-modules';
+import './fail-on-console-error';
+import { device, nativeModules, resetDevice } from './native-modules';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -51,13 +53,21 @@ Dimensions.set({ window: phoneSize, screen: phoneSize });
 View.prototype.measure.mockImplementation((onMeasure) => onMeasure(0, 0, phoneSize.width, 100));
 
 Object.assign(globalThis.expo.modules, nativeModules);
-globalThis.fetch = backend.fetch;
-configure({ asyncUtilTimeout: 30_000 });
+globalThis.fetch = async (url, options) => {
+  if (!device.hasNetwork) throw new TypeError('fetch failed');
+  const response = await backend.fetch(url, options);
+  // Parsed inside Jest's sandbox, where Node's own objects fail `instanceof Object`.
+  response.json = async () => JSON.parse(await response.text());
+  return response;
+};
+
+configure({ asyncUtilTimeout: 20_000 });
 
 const defaultServices = { ...backend.server.services };
 
 beforeEach(async () => {
   Object.assign(backend.server.services, defaultServices);
   resetDevice();
+  onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

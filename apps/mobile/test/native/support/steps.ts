@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 
 export const letterText =
-  'Dear friend, the first snow fell today and the whole street has gone quiet.';
+  'Dear friend, the first snow fell today and the whole street has gone quiet. 🌨️';
 
 export async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name, disabled: false }));

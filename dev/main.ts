@@ -30,6 +30,8 @@ Pen Pal Letter is running. Ctrl-C stops it.
   Dev page  http://localhost:${port}/dev (sign-in mail, sample members and their answers)
   Console   http://localhost:${port}/console
   Phone     ${phoneInstruction}
+
+The first visit bundles the app, which can take a minute.
 `);
 }
 

@@ -57,6 +57,7 @@ export function renderPage(samples: SampleMember[], activityHtml: string): strin
     <div id="activity">${activityHtml}</div>
     <section aria-labelledby="correspondents-heading">
       <h2 id="correspondents-heading">Sample members with letters to read</h2>
+      <p class="hint">A browser holds one sign-in. To be two people at once, use a private window.</p>
       <ul class="samples">${correspondents.map(renderSample).join('')}</ul>
     </section>
     <section aria-labelledby="samples-heading">

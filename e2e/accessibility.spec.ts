@@ -1,0 +1,105 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { createMember, expect, test } from './support/fixtures';
+import { getButton, letterText } from './support/steps';
+import { toursByName, waitUntilSettled } from './support/tours';
+
+const wcagTags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function listViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(wcagTags)
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+function listSmallTargets(page) {
+  const roles = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch'];
+  const selector = [...roles.map((role) => `[role=${role}]`), 'input', 'textarea'].join();
+  return page
+    .locator(selector)
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((control) => control.offsetWidth < 44 || control.offsetHeight < 44)
+        .map((control) => control.ariaLabel ?? control.textContent),
+    );
+}
+
+async function tabTo(page, control) {
+  await expect(control).toBeVisible();
+  for (let pressCount = 0; pressCount < 100; pressCount++) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+  }
+  throw new Error(`the Tab key never reached ${control}`);
+}
+
+test.describe('accessibility', { tag: '@a11y' }, () => {
+  for (const colorScheme of ['light', 'dark']) {
+    for (const [tourName, runTour] of Object.entries(toursByName)) {
+      test(`${tourName} screens pass axe and have 44-point targets, ${colorScheme}`, async ({
+        openApp,
+        server,
+      }) => {
+        test.slow();
+        const openThemedApp = (member, path) => openApp(member, path, { colorScheme });
+
+        await runTour({ openApp: openThemedApp, server }, async (page, screenName) => {
+          await waitUntilSettled(page);
+          expect.soft(await listViolations(page), screenName).toEqual([]);
+          expect.soft(await listSmallTargets(page), screenName).toEqual([]);
+        });
+      });
+    }
+  }
+
+  test('sign-up through a first letter works by keyboard alone', async ({ openApp, server }) => {
+    test.slow();
+    await createMember(server, { displayName: 'Ben', interests: ['fiction'] });
+    const page = await openApp(null);
+    const pressOn = (control, key = 'Enter') =>
+      tabTo(page, control).then(() => page.keyboard.press(key));
+    const typeInto = (name, text) =>
+      tabTo(page, page.getByRole('textbox', { name })).then(() => page.keyboard.type(text));
+
+    await typeInto('Email address', 'ada@example.com\n');
+    await expect(page.getByLabel('Six-digit code')).toBeFocused();
+    await page.keyboard.type(`${server.inbox.listMail()[0].code}\n`);
+    await typeInto('Day', '4');
+    await pressOn(getButton(page, /^Month/));
+    await pressOn(page.getByRole('radio', { name: 'May' }), 'Space');
+    await typeInto('Year', '1980\n');
+    await pressOn(getButton(page, /^Yes/));
+    await typeInto('Name', 'Ada');
+    await pressOn(getButton(page, /^Country/));
+    await typeInto('Search', 'peru');
+    await pressOn(page.getByRole('radio', { name: 'Peru' }), 'Space');
+    await pressOn(getButton(page, /^Interests/));
+    await pressOn(page.getByRole('checkbox', { name: 'Fiction', exact: true }), 'Space');
+    await page.keyboard.press('Escape');
+    await pressOn(page.getByRole('checkbox', { name: /I agree/ }), 'Space');
+    await pressOn(getButton(page, /^Save/));
+    await pressOn(page.getByRole('link', { name: 'Ben' }));
+    await pressOn(getButton(page, 'Write a letter'));
+    await typeInto('Your letter', letterText);
+    await page.keyboard.press('Control+Enter');
+
+    await expect(page.getByRole('heading', { name: 'Sealed and sent' })).toBeVisible();
+  });
+
+  test('a sheet holds the focus, and returns it on Escape', async ({ openApp, server }) => {
+    const page = await openApp(await createMember(server), '/settings');
+    await getButton(page, 'Sign out').press('Enter');
+    const dialog = page.getByRole('dialog');
+    await expect(dialog).toBeVisible();
+
+    for (let pressCount = 0; pressCount < 6; pressCount++) {
+      await page.keyboard.press('Tab');
+      await expect(dialog.locator(':focus')).toHaveCount(1);
+    }
+    await page.keyboard.press('Escape');
+
+    await expect(getButton(page, 'Sign out')).toBeFocused();
+  });
+});

@@ -1,0 +1,169 @@
+// Between them, the tours visit every screen and sheet of the app and call `inspectScreen` on each.
+import { expect, grantPremium, restrictMember } from './fixtures';
+import { getLetterInput, letterText, openTab, pressButton, requestSignInMail } from './steps';
+import { createTourData } from './tour-data';
+
+async function inspectSheet(page, inspectScreen, buttonName, screenName) {
+  await page.getByRole('button', { name: buttonName, exact: true }).first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await inspectScreen(page, screenName);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function tourSignUp({ openApp, server }, inspectScreen) {
+  const page = await openApp(null);
+  await inspectScreen(page, 'welcome');
+  const { code } = await requestSignInMail(page, server.inbox, 'new@example.com');
+  await inspectScreen(page, 'code');
+  await page.getByLabel('Six-digit code').fill(code);
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Continue');
+  await inspectScreen(page, 'age-gate');
+  await page.getByLabel('Day').fill('4');
+  await page.getByLabel('Year').fill('1980');
+  await pressButton(page, /^Month/);
+  await inspectScreen(page, 'month');
+  await page.getByRole('radio', { name: 'September' }).click();
+  await pressButton(page, 'Continue');
+  await inspectScreen(page, 'confirm-birth-date');
+  await pressButton(page, /^Yes/);
+  await pressButton(page, /^Save/);
+  await inspectScreen(page, 'profile-setup');
+  await inspectSheet(page, inspectScreen, /^Country/, 'country');
+  await inspectSheet(page, inspectScreen, /^Interests/, 'interests');
+  await server.call('requestSignIn', { email: 'other@example.com' });
+  await page.goto(server.inbox.listMail()[0].link);
+  await inspectScreen(page, 'sign-in-link');
+  await page.goto('/nowhere');
+  await inspectScreen(page, 'not-found');
+}
+
+async function tourDiscovery({ openApp, server }, inspectScreen) {
+  const { ada } = await createTourData(server);
+  const page = await openApp(ada);
+  await inspectScreen(page, 'picks');
+  await page.getByRole('link', { name: 'Haruki' }).click();
+  await inspectScreen(page, 'profile');
+  await page.getByRole('button', { name: 'Report or block' }).first().click();
+  await inspectScreen(page, 'safety');
+  await pressButton(page.getByRole('dialog'), /^Report/);
+  await inspectScreen(page, 'report');
+  await page.goto('/square');
+  await inspectScreen(page, 'square');
+  await inspectSheet(page, inspectScreen, 'More interests', 'square-filter');
+  await inspectSheet(page, inspectScreen, 'Delete post', 'delete-post');
+  await pressButton(page, 'New post');
+  await inspectScreen(page, 'post-composer');
+}
+
+async function tourMailbox({ openApp, server }, inspectScreen) {
+  const { ada, connectionId, rightToLeftConnectionId } = await createTourData(server);
+  const page = await openApp(ada, '/mailbox');
+  await inspectScreen(page, 'pen-pals');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await inspectScreen(page, 'past');
+  await openTab(page, 'Sent');
+  await inspectScreen(page, 'sent');
+  await openTab(page, 'Requests');
+  await inspectScreen(page, 'requests');
+  await inspectSheet(page, inspectScreen, 'Decline', 'decline');
+  await page.goto(`/letters/${rightToLeftConnectionId}`);
+  await pressButton(page, /^Open the letter/);
+  await inspectScreen(page, 'thread-right-to-left');
+  await page.goto(`/letters/${connectionId}`);
+  await inspectScreen(page, 'thread-sealed');
+  await inspectSheet(page, inspectScreen, 'More', 'thread-menu');
+  await pressButton(page, 'More');
+  await inspectSheet(page, inspectScreen, /^Pace/, 'pace');
+  await pressButton(page, 'More');
+  await inspectSheet(page, inspectScreen, 'End correspondence', 'farewell');
+  await page.goto(`/notes/${connectionId}`);
+  await inspectScreen(page, 'note');
+  await page.goto('/search?text=lemon');
+  await inspectScreen(page, 'search');
+}
+
+async function tourComposer({ openApp, server }, inspectScreen) {
+  const { ada, penPal, stranger, connectionId } = await createTourData(server);
+  const page = await openApp(ada, `/write/${stranger.id}`);
+  await inspectScreen(page, 'composer-request');
+  await getLetterInput(page).fill(letterText);
+  await inspectSheet(page, inspectScreen, 'Stationery', 'stationery');
+  await inspectSheet(page, inspectScreen, 'Envelope', 'envelope');
+  await inspectSheet(page, inspectScreen, 'Discard', 'discard');
+  await pressButton(page, 'Ideas');
+  await inspectScreen(page, 'paywall');
+  await page.goto('/drafts');
+  await inspectScreen(page, 'drafts');
+
+  await grantPremium(server, ada);
+  await page.goto(`/write/${penPal.id}?connectionId=${connectionId}`);
+  await getLetterInput(page).fill(letterText);
+  if (page.viewportSize().width < 900) await pressButton(page, 'Show their letter');
+  await pressButton(page, /^Open the letter/);
+  await inspectScreen(page, 'composer-reply');
+  await pressButton(page, 'Ideas');
+  await inspectScreen(page, 'ideas-consent');
+  await inspectSheet(page, inspectScreen, 'Accept', 'ideas');
+  await pressButton(page, 'Send');
+  await expect(page.getByText('Sealed and sent')).toBeVisible();
+  await inspectScreen(page, 'sealed');
+}
+
+async function tourSettings({ openApp, server }, inspectScreen) {
+  const { ada } = await createTourData(server);
+  const page = await openApp(ada, '/settings');
+  await inspectScreen(page, 'settings');
+  await inspectSheet(page, inspectScreen, 'Sign out', 'sign-out');
+  await inspectSheet(page, inspectScreen, 'Delete account', 'delete-account');
+  for (const name of ['profile', 'blocked', 'letterbox']) {
+    await page.goto(`/settings/${name}`);
+    await inspectScreen(page, `settings-${name}`);
+  }
+  await page.getByRole('switch', { name: "I'm away" }).click();
+  await inspectScreen(page, 'away');
+  await restrictMember(server, ada, 'suspended');
+  await page.goto('/settings/notices');
+  await inspectScreen(page, 'notices');
+  await inspectSheet(page, inspectScreen, 'Appeal', 'appeal');
+  for (const name of ['rules', 'privacy', 'terms', 'delete-account']) {
+    await page.goto(`/${name}`);
+    await inspectScreen(page, `page-${name}`);
+  }
+}
+
+async function tourStates({ openApp, server }, inspectScreen) {
+  const { ada } = await createTourData(server);
+  const page = await openApp(ada);
+  await page.route('**/api/v1/connections?*', (route) =>
+    route.fulfill({ status: 503, json: { code: 'overloaded' } }),
+  );
+  await openTab(page, 'Mailbox');
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await inspectScreen(page, 'error');
+  await page.context().setOffline(true);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await inspectScreen(page, 'offline');
+}
+
+export const toursByName = {
+  'sign-up': tourSignUp,
+  discovery: tourDiscovery,
+  mailbox: tourMailbox,
+  composer: tourComposer,
+  settings: tourSettings,
+  states: tourStates,
+};
+
+/** Waits until the screen has a control, no spinner, its fonts, and has stopped changing. */
+export async function waitUntilSettled(page) {
+  await expect(page.locator('button, a, [role=tab]').filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.evaluate(() => document.fonts.ready);
+  await expect(async () => {
+    const html = await page.content();
+    await page.waitForTimeout(250);
+    expect(await page.content()).toBe(html);
+  }).toPass();
+}

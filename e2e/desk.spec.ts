@@ -22,10 +22,12 @@ test.describe('the writing desk', { tag: '@desk' }, () => {
     const { ada, replyPath } = await createAdaAndBen(server, letterWithQuestions);
     const page = await openApp(ada, replyPath);
     await pressButton(page, 'Show their letter');
+    await pressButton(page, /^Their questions/);
 
     await page.getByRole('checkbox', { name: '好きな季節は何ですか？' }).click();
     await page.reload();
     await pressButton(page, 'Show their letter');
+    await pressButton(page, /^Their questions/);
 
     await expect(page.getByRole('checkbox', { name: '好きな季節は何ですか？' })).toBeChecked();
     await expect(

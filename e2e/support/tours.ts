@@ -67,7 +67,9 @@ async function tourMailbox({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'sent');
   await openTab(page, 'Requests');
   await inspectScreen(page, 'requests');
-  await inspectSheet(page, inspectScreen, 'Decline', 'decline');
+  await openTab(page, 'Sent');
+  await page.getByRole('link', { name: 'Tomás' }).click();
+  await inspectSheet(page, inspectScreen, 'Withdraw request', 'withdraw');
   await page.goto(`/letters/${rightToLeftConnectionId}`);
   await pressButton(page, /^Open the letter/);
   await inspectScreen(page, 'thread-right-to-left');
@@ -158,7 +160,9 @@ export const toursByName = {
 
 /** Waits until the screen has a control, no spinner, its fonts, and has stopped changing. */
 export async function waitUntilSettled(page) {
-  await expect(page.locator('button, a, [role=tab]').filter({ visible: true }).first()).toBeVisible();
+  await expect(
+    page.locator('button, a, [role=tab]').filter({ visible: true }).first(),
+  ).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
   await expect(async () => {

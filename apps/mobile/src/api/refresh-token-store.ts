@@ -2,6 +2,9 @@ import * as SecureStore from 'expo-secure-store';
 
 const storeKey = 'refresh-token';
 
+// Readable while the phone is locked, and never restored to a second phone from a backup.
+const storeOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 export const tokenDelivery: 'body' | 'cookie' = 'body';
 
 export async function readRefreshToken(): Promise<string | undefined> {
@@ -9,5 +12,7 @@ export async function readRefreshToken(): Promise<string | undefined> {
 }
 
 export function writeRefreshToken(token: string | undefined): Promise<void> {
-  return token ? SecureStore.setItemAsync(storeKey, token) : SecureStore.deleteItemAsync(storeKey);
+  return token
+    ? SecureStore.setItemAsync(storeKey, token, storeOptions)
+    : SecureStore.deleteItemAsync(storeKey);
 }

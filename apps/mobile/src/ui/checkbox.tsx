@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,7 @@ interface CheckboxProps {
 
 const glyphsByRole = {
   checkbox: { checked: SquareCheck, unchecked: Square },
-  radio: { checked: CircleDot, unchecked: Circle },
+  radio: { checked: CircleCheck, unchecked: Circle },
 };
 
 const styles = StyleSheet.create({

@@ -31,9 +31,9 @@ const styles = StyleSheet.create({
   footer: { paddingBottom: space.xl },
 });
 
-// The list's web version would pass this on to a DOM element.
+// The list's web version would pass these on to a DOM element.
 const phoneListProps = Platform.select({
-  native: { keyboardShouldPersistTaps: 'handled' as const },
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 
 function ListCell({ style, children }: { style: object; children: ReactNode }) {

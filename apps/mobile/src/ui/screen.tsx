@@ -14,7 +14,9 @@ export const HasTabBarContext = createContext(false);
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.desk },
-  header: { minHeight: 56, paddingVertical: space.xs },
+  header: { minHeight: 64, paddingVertical: space.sm },
+  // Keeps a right-to-left name beside the Back button.
+  title: { textAlign: 'left' },
   largeHeader: { paddingTop: space.lg },
   backButton: { marginLeft: -space.md },
   body: { gap: space.xl, paddingTop: space.md, paddingBottom: space.xxl },
@@ -75,7 +77,12 @@ export function ScreenHeader({
         </View>
       )}
       <View style={layoutStyles.fill}>
-        <Heading level={1} variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>
+        <Heading
+          level={1}
+          variant={isCompact ? 'heading' : 'title'}
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Heading>
         {subtitle !== undefined && (

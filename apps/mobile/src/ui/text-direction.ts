@@ -21,5 +21,6 @@ export function splitByDirection(text: string): TextBlock[] {
     else blocks.push({ text: paragraph, offset, direction });
     offset += paragraph.length + 1;
   }
-  return blocks;
+  // A browser drops a blank last line, which here is the gap before the next paragraph.
+  return blocks.map((block) => ({ ...block, text: block.text.replace(/\n\r?$/, '\n ') }));
 }

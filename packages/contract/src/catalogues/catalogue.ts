@@ -11,3 +11,10 @@ export function createCatalogueItems(names: string[]): CatalogueItem[] {
 export function getCatalogueName(catalogue: readonly CatalogueItem[], id: string): string {
   return catalogue.find((item) => item.id === id)?.name ?? id;
 }
+
+// On Hermes, localeCompare builds a new collator for each call.
+const collator = new Intl.Collator('en');
+
+export function compareByName(first: CatalogueItem, second: CatalogueItem): number {
+  return collator.compare(first.name, second.name);
+}

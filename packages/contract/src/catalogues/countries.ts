@@ -1,4 +1,5 @@
 import { countries as countriesById } from 'countries-list';
+import { compareByName } from './catalogue';
 
 const otherNamesById: Record<string, string[]> = {
   AE: ['UAE'],
@@ -10,6 +11,6 @@ const otherNamesById: Record<string, string[]> = {
 /** ISO 3166-1 alpha-2 countries. `aliases` holds the other names that people search by. */
 export const countries = Object.entries(countriesById)
   .map(([id, { name, native }]) => ({ id, name, aliases: [native, ...(otherNamesById[id] ?? [])] }))
-  .sort((first, second) => first.name.localeCompare(second.name));
+  .sort(compareByName);
 
 export const countryIds = countries.map((country) => country.id);

@@ -1,23 +1,12 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { createStyles, layoutStyles, minTargetSize, space, useIsWideLayout } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Disclosure } from '../../ui/disclosure';
+import { createStyles, layoutStyles, space, useIsWideLayout } from '../../ui/theme';
 import { TheirLetters, type TheirLettersProps } from './their-letters';
 
 const useStyles = createStyles((colors) => ({
   sidePanel: { flex: 0.85 },
   topPanel: { maxHeight: '48%', borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
-  handle: {
-    minHeight: minTargetSize,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-  },
   letters: { paddingBottom: space.lg },
 }));
 
@@ -39,17 +28,11 @@ export function ReferencePanel(props: TheirLettersProps) {
   return (
     <View style={styles.topPanel}>
       {isOpen && letters}
-      <Touchable
-        role="button"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.handle}
-      >
-        <Text variant="label" color="airmail">
-          {isOpen ? 'Put their letter away' : 'Show their letter'}
-        </Text>
-        <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="airmail" />
-      </Touchable>
+      <Disclosure
+        label={isOpen ? 'Put their letter away' : 'Show their letter'}
+        isOpen={isOpen}
+        onChange={setIsOpen}
+      />
     </View>
   );
 }

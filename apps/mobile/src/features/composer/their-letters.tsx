@@ -4,51 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useEffect, useState } from 'react';
 import { useApiPages } from '../../api/queries';
 import { IconButton } from '../../ui/button';
-import { Checkbox } from '../../ui/checkbox';
-import { toggleListItem } from '../../ui/chip';
 import { formatDate } from '../../ui/dates';
-import { Card, Column, Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
-import { Heading, Text } from '../../ui/text';
+import { Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
-import type { DraftEditor } from '../drafts/use-draft-editor';
 import { LetterView } from '../letters/letter-view';
-import { findQuestions } from './find-questions';
-
-interface ChecklistProps {
-  tickedQuestions: string[];
-  changeDraft: DraftEditor['changeDraft'];
-}
-
-function QuestionChecklist({
-  letter,
-  tickedQuestions,
-  changeDraft,
-}: ChecklistProps & { letter: Letter }) {
-  const questions = letter.isUnread ? [] : findQuestions(letter.body ?? '');
-  if (questions.length === 0) return null;
-  return (
-    <Card gap="xs">
-      <Heading variant="postmark" color="pencil">
-        Their questions
-      </Heading>
-      {questions.map((question, index) => {
-        const key = `${letter.id}/${index}`;
-        return (
-          <Checkbox
-            key={key}
-            label={question}
-            isChecked={tickedQuestions.includes(key)}
-            onPress={() => changeDraft({ tickedQuestions: toggleListItem(tickedQuestions, key) })}
-          />
-        );
-      })}
-      <Text variant="caption" color="pencil">
-        Only you see these ticks.
-      </Text>
-    </Card>
-  );
-}
+import { QuestionChecklist, type ChecklistProps } from './question-checklist';
 
 export interface TheirLettersProps extends ChecklistProps {
   connectionId: string;

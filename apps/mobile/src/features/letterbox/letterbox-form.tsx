@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import { useOwnMember } from '../accounts/use-me';
 import { AwaySheet } from './away-sheet';
 
-const requestCaps = [null, 1, 3, 5, 10, 20];
+const requestCaps = [null, 1, 3, 5, 10];
 const ageBandOptions = ageBands.map((id) => ({
   id,
   name: id.replace('-plus', ' and over').replace('-', '–'),

@@ -17,18 +17,21 @@ export function RequestActions({
   children?: ReactNode;
 }) {
   const { id, actions, member } = connection;
-  const [actionToConfirm, setActionToConfirm] = useState<'decline' | 'withdraw' | null>(null);
-  const closeSheet = () => setActionToConfirm(null);
+  const [isConfirmingWithdrawal, setIsConfirmingWithdrawal] = useState(false);
+  const closeSheet = () => setIsConfirmingWithdrawal(false);
   const accept = useConnectionChange('acceptRequest', () =>
     showToast(`You and ${member.displayName} are now pen pals.`),
   );
-  const decline = useConnectionChange('declineRequest', closeSheet);
+  // No confirmation: the letter stays readable, and the member who declined may still write.
+  const decline = useConnectionChange('declineRequest', () =>
+    showToast('Declined. The letter is kept under Pen pals, in Past.'),
+  );
   const withdraw = useConnectionChange('withdrawRequest', closeSheet);
   const buttonProps = { isDisabled: !useIsOnline(), style: { flexGrow: 1, flexBasis: 90 } };
 
   return (
     <>
-      <ErrorNotice error={accept.error} />
+      <ErrorNotice error={accept.error ?? decline.error} />
       <Row gap="sm" isWrapping>
         {children}
         {actions.includes('withdraw') && (
@@ -36,7 +39,7 @@ export function RequestActions({
             {...buttonProps}
             label="Withdraw request"
             variant="secondary"
-            onPress={() => setActionToConfirm('withdraw')}
+            onPress={() => setIsConfirmingWithdrawal(true)}
           />
         )}
         {actions.includes('decline') && (
@@ -44,7 +47,8 @@ export function RequestActions({
             {...buttonProps}
             label="Decline"
             variant="secondary"
-            onPress={() => setActionToConfirm('decline')}
+            isBusy={decline.isPending}
+            onPress={() => decline.mutate({ id })}
           />
         )}
         {actions.includes('accept') && (
@@ -56,17 +60,7 @@ export function RequestActions({
           />
         )}
       </Row>
-      {actionToConfirm === 'decline' && (
-        <ConfirmSheet
-          title="Decline this request?"
-          message={`${member.displayName} will see that it was declined, and can't write to you for ${limits.requestWaitDays} days.`}
-          confirmLabel="Decline"
-          mutation={decline}
-          onConfirm={() => decline.mutate({ id })}
-          onClose={closeSheet}
-        />
-      )}
-      {actionToConfirm === 'withdraw' && (
+      {isConfirmingWithdrawal && (
         <ConfirmSheet
           title="Withdraw your request?"
           message={`They can still read the letter. If you withdraw from the same person twice in ${limits.requestWaitDays} days, you must wait that long to write again.`}

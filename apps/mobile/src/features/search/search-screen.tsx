@@ -2,14 +2,14 @@ import { countCharacters, type SearchResult } from '@penpal/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useApiPages } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { formatDate } from '../../ui/dates';
 import { EmptyState } from '../../ui/empty-state';
 import { Card, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
-import { Screen, ScreenHeader } from '../../ui/screen';
+import { Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { layoutStyles, space, useColors } from '../../ui/theme';
@@ -58,7 +58,11 @@ export function SearchScreen() {
     { text: searchedText },
     { enabled: hasSearched, gcTime: 0 },
   );
-  const submitSearch = () => router.setParams({ text });
+
+  function submitSearch() {
+    Keyboard.dismiss();
+    router.setParams({ text });
+  }
 
   return (
     <Screen>
@@ -94,11 +98,13 @@ export function SearchScreen() {
           renderItem={(result) => <SearchResultCard result={result} />}
         />
       ) : (
-        <EmptyState
-          glyph={Search}
-          title="What was that book called?"
-          message="Search everything you have sent and received, in any language."
-        />
+        <ScreenBody>
+          <EmptyState
+            glyph={Search}
+            title="What was that book called?"
+            message="Search everything you have sent and received, in any language."
+          />
+        </ScreenBody>
       )}
     </Screen>
   );

@@ -2,30 +2,28 @@
 // the API, photos, the console and the server's pages always go to the network.
 import { clientsClaim } from 'workbox-core';
 import { ExpirationPlugin } from 'workbox-expiration';
-import { warmStrategyCache } from 'workbox-recipes';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
 
 /** Defined by scripts/add-service-worker.ts. Each URL holds a hash of its file's content. */
 declare const release: { shellUrl: string; requiredUrls: string[]; routeSegments: string[] };
-declare function skipWaiting(): Promise<void>;
+declare const self: ServiceWorkerGlobalScope;
 
 const hashedFileStrategy = new CacheFirst({
   cacheName: 'app-files',
-  plugins: [
-    // Earlier releases keep their files, which a tab that is still open may load on demand.
-    new ExpirationPlugin({ maxEntries: 3 * release.requiredUrls.length }),
-    {
-      // A missing file fails the installation, and the previous release stays in use.
-      fetchDidSucceed: ({ response }) =>
-        response.ok
-          ? Promise.resolve(response)
-          : Promise.reject(new Error(`${response.url} returned HTTP status ${response.status}`)),
-    },
-  ],
+  // Earlier releases keep their files, which a tab that is still open may load on demand.
+  plugins: [new ExpirationPlugin({ maxEntries: 3 * release.requiredUrls.length })],
 });
 
-warmStrategyCache({ urls: release.requiredUrls, strategy: hashedFileStrategy });
+async function storeFile(event: ExtendableEvent, url: string): Promise<void> {
+  const [response] = await Promise.all(hashedFileStrategy.handleAll({ event, request: url }));
+  if (!response.ok) throw new Error(`${url} returned HTTP status ${response.status}`);
+}
+
+// A missing file fails the installation, and the previous release stays in use.
+self.addEventListener('install', (event) => {
+  event.waitUntil(Promise.all(release.requiredUrls.map((url) => storeFile(event, url))));
+});
 
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
@@ -39,5 +37,5 @@ registerRoute(
 );
 
 // A new release serves the next page load. No open page is reloaded, so nothing typed is lost.
-void skipWaiting();
+void self.skipWaiting();
 clientsClaim();

@@ -16,7 +16,9 @@ export default defineConfig(
     ignores: untypedFiles,
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: {
-      parserOptions: { project: ['tsconfig.json', 'apps/{mobile,console}/tsconfig.json'] },
+      parserOptions: {
+        project: ['tsconfig.json', 'apps/{mobile,mobile/service-worker,console}/tsconfig.json'],
+      },
     },
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
   },
@@ -39,6 +41,8 @@ export default defineConfig(
       ],
     },
   },
+  // Metro loads its configuration as CommonJS.
+  { files: ['**/*metro*config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );

@@ -12,6 +12,7 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: 5000,
+        refetchOnReconnect: 'always',
         // Unused data stays for offline reading. persistCache bounds what outlives the process.
         gcTime: Infinity,
         retry: (failureCount, error) =>

@@ -1,4 +1,5 @@
-import { countries as countriesById } from 'countries-list';
+import englishNames from 'countries-list/minimal/countries.en.min.json' with { type: 'json' };
+import nativeNames from 'countries-list/minimal/countries.native.min.json' with { type: 'json' };
 import { compareByName } from './catalogue';
 
 const otherNamesById: Record<string, string[]> = {
@@ -9,8 +10,12 @@ const otherNamesById: Record<string, string[]> = {
 };
 
 /** ISO 3166-1 alpha-2 countries. `aliases` holds the other names that people search by. */
-export const countries = Object.entries(countriesById)
-  .map(([id, { name, native }]) => ({ id, name, aliases: [native, ...(otherNamesById[id] ?? [])] }))
+export const countries = Object.entries(englishNames)
+  .map(([id, name]) => ({
+    id,
+    name,
+    aliases: [nativeNames[id as keyof typeof nativeNames], ...(otherNamesById[id] ?? [])],
+  }))
   .sort(compareByName);
 
 export const countryIds = countries.map((country) => country.id);

@@ -27,7 +27,8 @@ interface ListProps<Item> extends CommonListProps<Item> {
 
 const styles = StyleSheet.create({
   header: { paddingTop: space.md },
-  item: { paddingBottom: space.md },
+  // The list clips each cell, so a card's shadow and focus ring need room on both sides.
+  item: { paddingTop: space.xs, paddingBottom: space.sm },
   footer: { paddingBottom: space.xl },
 });
 

@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useIsOnline } from '../api/connectivity';
 import { Icon } from './icon';
 import { Row } from './layout';
-import { Text } from './text';
+import { FixedBar, Text } from './text';
 import { createStyles, layoutStyles, space } from './theme';
 
 const useStyles = createStyles((colors) => ({
@@ -18,11 +18,13 @@ export function OfflineBanner() {
   const styles = useStyles();
   if (useIsOnline()) return null;
   return (
-    <Row role="status" gap="sm" style={styles.banner}>
-      <Icon glyph={WifiOff} color="paper" size={16} />
-      <Text variant="caption" color="paper" style={layoutStyles.shrink}>
-        You're offline. You can read, and write drafts.
-      </Text>
-    </Row>
+    <FixedBar>
+      <Row role="status" gap="sm" style={styles.banner}>
+        <Icon glyph={WifiOff} color="paper" size={16} />
+        <Text variant="caption" color="paper" style={layoutStyles.shrink}>
+          You're offline. You can read, and write drafts.
+        </Text>
+      </Row>
+    </FixedBar>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { Column, Row } from './layout';
-import { Heading, Text } from './text';
+import { FixedBar, Heading, Text } from './text';
 import { createStyles, layoutStyles, space } from './theme';
 
 /** True above a tab bar, which already keeps content clear of the home indicator. */
@@ -15,6 +15,8 @@ export const HasTabBarContext = createContext(false);
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.desk },
   header: { minHeight: 64, paddingVertical: space.sm },
+  // Actions move to a second line before they squeeze the title below this.
+  titleColumn: { flex: 1, minWidth: 132 },
   // Keeps a right-to-left name beside the Back button.
   title: { textAlign: 'left' },
   largeHeader: { paddingTop: space.lg },
@@ -62,37 +64,40 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const styles = useStyles();
   return (
-    <Row
-      gap="xs"
-      style={[
-        layoutStyles.content,
-        styles.header,
-        !isCompact && styles.largeHeader,
-        isFullWidth && { maxWidth: '100%' },
-      ]}
-    >
-      {backHref !== undefined && (
-        <View style={styles.backButton}>
-          <IconButton label="Back" glyph={ArrowLeft} onPress={() => goBack(backHref)} />
-        </View>
-      )}
-      <View style={layoutStyles.fill}>
-        <Heading
-          level={1}
-          variant={isCompact ? 'heading' : 'title'}
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </Heading>
-        {subtitle !== undefined && (
-          <Text variant="postmark" color="pencil" numberOfLines={1}>
-            {subtitle}
-          </Text>
+    <FixedBar>
+      <Row
+        isWrapping
+        gap="xs"
+        style={[
+          layoutStyles.content,
+          styles.header,
+          !isCompact && styles.largeHeader,
+          isFullWidth && { maxWidth: '100%' },
+        ]}
+      >
+        {backHref !== undefined && (
+          <View style={styles.backButton}>
+            <IconButton label="Back" glyph={ArrowLeft} onPress={() => goBack(backHref)} />
+          </View>
         )}
-      </View>
-      {children}
-    </Row>
+        <View style={styles.titleColumn}>
+          <Heading
+            level={1}
+            variant={isCompact ? 'heading' : 'title'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Heading>
+          {subtitle !== undefined && (
+            <Text variant="postmark" color="pencil" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
+      </Row>
+    </FixedBar>
   );
 }
 
@@ -109,12 +114,14 @@ export function ScreenBody({ children }: { children: ReactNode }) {
 
 export function ScreenFooter({ children }: { children: ReactNode }) {
   return (
-    <KeyboardFooter>
-      <View style={useStyles().footer}>
-        <Column gap="sm" style={layoutStyles.content}>
-          {children}
-        </Column>
-      </View>
-    </KeyboardFooter>
+    <FixedBar>
+      <KeyboardFooter>
+        <View style={useStyles().footer}>
+          <Column gap="sm" style={layoutStyles.content}>
+            {children}
+          </Column>
+        </View>
+      </KeyboardFooter>
+    </FixedBar>
   );
 }

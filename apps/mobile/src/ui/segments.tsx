@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { appendBadgeCount, Badge } from './badge';
-import { Text } from './text';
+import { FixedBar, Text } from './text';
 import { createStyles, space } from './theme';
 import { Touchable } from './touchable';
 
@@ -30,22 +30,24 @@ const useStyles = createStyles((colors) => ({
 export function Segments<Id extends string>({ segments, selectedId, onSelect }: SegmentsProps<Id>) {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.list}>
-      {segments.map(({ id, label, badgeCount = 0 }) => (
-        <Touchable
-          key={id}
-          role="tab"
-          aria-label={appendBadgeCount(label, badgeCount)}
-          aria-selected={id === selectedId}
-          onPress={() => onSelect(id)}
-          style={[styles.segment, id === selectedId && styles.selectedSegment]}
-        >
-          <Text variant="label" color={id === selectedId ? 'ink' : 'pencil'}>
-            {label}
-          </Text>
-          <Badge count={badgeCount} />
-        </Touchable>
-      ))}
-    </View>
+    <FixedBar>
+      <View role="tablist" style={styles.list}>
+        {segments.map(({ id, label, badgeCount = 0 }) => (
+          <Touchable
+            key={id}
+            role="tab"
+            aria-label={appendBadgeCount(label, badgeCount)}
+            aria-selected={id === selectedId}
+            onPress={() => onSelect(id)}
+            style={[styles.segment, id === selectedId && styles.selectedSegment]}
+          >
+            <Text variant="label" color={id === selectedId ? 'ink' : 'pencil'}>
+              {label}
+            </Text>
+            <Badge count={badgeCount} />
+          </Touchable>
+        ))}
+      </View>
+    </FixedBar>
   );
 }

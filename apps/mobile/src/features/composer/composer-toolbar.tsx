@@ -41,9 +41,7 @@ function Tool({
   return (
     <Touchable role="button" disabled={isDisabled} onPress={onPress} style={styles.tool}>
       <Icon glyph={glyph} />
-      <Text variant="caption" maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+      <Text variant="caption">{label}</Text>
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Disclosure } from '../../ui/disclosure';
+import { FixedBar } from '../../ui/text';
 import { createStyles, layoutStyles, space, useIsWideLayout } from '../../ui/theme';
 import { TheirLetters, type TheirLettersProps } from './their-letters';
 
@@ -28,11 +29,13 @@ export function ReferencePanel(props: TheirLettersProps) {
   return (
     <View style={styles.topPanel}>
       {isOpen && letters}
-      <Disclosure
-        label={isOpen ? 'Put their letter away' : 'Show their letter'}
-        isOpen={isOpen}
-        onChange={setIsOpen}
-      />
+      <FixedBar>
+        <Disclosure
+          label={isOpen ? 'Put their letter away' : 'Show their letter'}
+          isOpen={isOpen}
+          onChange={setIsOpen}
+        />
+      </FixedBar>
     </View>
   );
 }

@@ -63,12 +63,13 @@ export function ConnectionRow({ connection, segment, isSelected, onPress }: Conn
             member={member}
             detail={`${lastLetter?.isMine ? 'You' : 'They'} wrote ${formatTimeAgo(connection.lastLetterAt)}`}
           >
-            {isStatusShown ? (
-              <Tag {...describeStatus(connection)} />
-            ) : (
-              <Badge count={connection.unreadCount} />
-            )}
+            {segment !== 'requests' && <Badge count={connection.unreadCount} />}
           </MemberHeading>
+          {isStatusShown && (
+            <Row>
+              <Tag {...describeStatus(connection)} />
+            </Row>
+          )}
           <LastLetterLine connection={connection} />
           {Boolean(draftBody) && (
             <Text variant="caption" color="wax" numberOfLines={1}>

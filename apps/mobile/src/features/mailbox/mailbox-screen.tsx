@@ -42,8 +42,8 @@ export function MailboxScreen() {
     <View style={styles.placeholder}>
       <EmptyState
         glyph={MailOpen}
-        title="Your desk is clear"
-        message="Choose a correspondence to read it here."
+        title="Choose a correspondence"
+        message="Its letters open here."
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { appendBadgeCount, Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
+import { FixedBar, Text } from '../../ui/text';
 import { createStyles, layoutStyles, paperShadow, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useMailboxBadges } from '../letters/mailbox-badges';
@@ -73,23 +73,25 @@ function useDestinations() {
 export function TabBar() {
   const styles = useStyles();
   return (
-    <View
-      role="tablist"
-      aria-label="Main"
-      style={[styles.tabBar, { paddingBottom: useSafeAreaInsets().bottom }]}
-    >
-      {useDestinations().map(({ href, label, glyph, color, badgeCount, tabProps }) => (
-        <Touchable key={href} {...tabProps} style={styles.tab}>
-          <Icon glyph={glyph} color={color} size={24} />
-          <Text variant="caption" color={color} maxFontSizeMultiplier={1.4} numberOfLines={1}>
-            {label}
-          </Text>
-          <View style={styles.tabBadge}>
-            <Badge count={badgeCount} />
-          </View>
-        </Touchable>
-      ))}
-    </View>
+    <FixedBar>
+      <View
+        role="tablist"
+        aria-label="Main"
+        style={[styles.tabBar, { paddingBottom: useSafeAreaInsets().bottom }]}
+      >
+        {useDestinations().map(({ href, label, glyph, color, badgeCount, tabProps }) => (
+          <Touchable key={href} {...tabProps} style={styles.tab}>
+            <Icon glyph={glyph} color={color} size={24} />
+            <Text variant="caption" color={color} numberOfLines={1}>
+              {label}
+            </Text>
+            <View style={styles.tabBadge}>
+              <Badge count={badgeCount} />
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </FixedBar>
   );
 }
 

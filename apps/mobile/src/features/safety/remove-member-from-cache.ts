@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import { updateCachedPages, updateCachedResponses } from '../../api/queries';
 
 function mentionsMember(query: Query, memberId: string): boolean {
@@ -24,6 +24,10 @@ export async function removeMemberFromCache(queryClient: QueryClient, memberId: 
     items: picks.items.filter((pick) => pick.id !== memberId),
   }));
 
-  void queryClient.resetQueries({ predicate: (query) => mentionsMember(query, memberId) });
-  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (mentionsMember(query, memberId)) query.reset();
+  }
+  // Refetching the member's posts would store an empty list under their id.
+  const memberPosts = { queryKey: ['listPosts', { authorId: memberId }] };
+  void queryClient.invalidateQueries({ predicate: (query) => !matchQuery(memberPosts, query) });
 }

@@ -2,12 +2,14 @@ import { runOnce } from 'graphile-worker';
 import { createRunnerOptions } from '../../src/jobs/worker';
 import type { TestServer } from './test-server';
 
-function shiftJobs(server: TestServer, offsetMs: number) {
-  return server.context.pool.query(
-    `select graphile_worker.reschedule_jobs(array[id], run_at + $1 * interval '1 millisecond')
-     from graphile_worker.jobs`,
-    [offsetMs],
+/** Moves the run time of the jobs that `jobIds` lists or that were attempted, or else of all jobs. */
+async function shiftJobs(server: TestServer, offsetMs: number, jobIds: string[] | null = null) {
+  const { rows } = await server.context.pool.query<{ id: string }>(
+    `select id, graphile_worker.reschedule_jobs(array[id], run_at + $1 * interval '1 millisecond')
+     from graphile_worker.jobs where $2::bigint[] is null or id = any($2) or attempts > 0`,
+    [offsetMs, jobIds],
   );
+  return rows.map((row) => row.id);
 }
 
 /**
@@ -16,9 +18,10 @@ function shiftJobs(server: TestServer, offsetMs: number) {
  */
 export async function runDueJobs(server: TestServer) {
   const offsetMs = Date.now() - server.clock.now().getTime();
-  await shiftJobs(server, offsetMs);
+  const jobIds = await shiftJobs(server, offsetMs);
   await runOnce(createRunnerOptions(server.context));
-  await shiftJobs(server, -offsetMs);
+  // A job that another job has just enqueued is on the test clock already.
+  await shiftJobs(server, -offsetMs, jobIds);
 }
 
 export async function listJobs(server: TestServer) {

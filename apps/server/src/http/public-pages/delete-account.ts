@@ -28,9 +28,10 @@ notification tokens on every device.</p>
 ${renderList([
   `Your other letters stay with the people you exchanged them with, from “Former member”. They are
   deleted once you have both left.`,
+  "Other members' private notes about you, and their drafts to you, stay with them.",
   'A copy of anything that was reported stays until 90 days after its case is closed.',
-  `If you leave while suspended or under an age review, we keep a one-way fingerprint of your
-  sign-in, so that the restriction applies to a new account too.`,
+  `If you leave while suspended, or while a report about you is under review, we keep a one-way
+  fingerprint of your sign-in until that ends, so that a restriction applies to a new account too.`,
   "The log of moderators' decisions stays. It holds none of your writing.",
   hasPurchases &&
     'App Store purchase records stay, so that you can restore a subscription to a new account.',

@@ -1,14 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchAppAs } from '../support/launch-app';
 import { findHeading, pressButton } from '../support/steps';
-import {
-  addPurchase,
-  buildProduct,
-  emitPurchase,
-  resetStoreKit,
-  storeKit,
-  storeKitModule,
-} from '../support/store-kit-module';
+import { addPurchase, buildProduct, emitPurchase, storeKit } from '../support/store-kit-module';
 
 const { server } = backend;
 const realVerifier = server.services.storeVerifier;
@@ -16,10 +9,7 @@ const weekTrial = { paymentMode: 'free-trial', period: { unit: 'week', value: 1 
 let member;
 let verifyTransaction;
 
-globalThis.expo.modules.ExpoIap = storeKitModule;
-
 beforeEach(async () => {
-  resetStoreKit();
   member = await backend.createMember(server);
   verifyTransaction = jest.fn(realVerifier.verifyTransaction);
   server.services.storeVerifier = { ...realVerifier, verifyTransaction };

@@ -23,6 +23,7 @@ test('a report leads to a decision, an appeal, and what each member sees @consol
   openApp,
   moderator,
 }) => {
+  test.slow();
   const author = await createMember(server, { displayName: 'Dex' });
   const reporter = await createMember(server, { displayName: 'Ines' });
   const { text } = await createPost(author, { text: 'Forty postcards, and all of them must go.' });

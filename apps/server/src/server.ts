@@ -3,7 +3,7 @@ import type { Clock, Config, Context } from './context';
 import { connectDatabase, type PoolOptions } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { createApp, type AppOptions } from './http/app';
-import { startWorker } from './jobs/worker';
+import { startWorker } from './worker/worker';
 import { createRedactingLogger } from './logging';
 import type { Services } from './services';
 

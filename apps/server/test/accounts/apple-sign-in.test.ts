@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes, getUnixTime } from 'date-fns';
 import { pino } from 'pino';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { runCleanUps } from '../../src/jobs/clean-ups';
+import { runCleanUps } from '../../src/worker/clean-ups';
 import { createSigningKey } from '../support/apple-server';
 import { createAccount, createEmail } from '../support/members';
 import { getOutcome } from '../support/refusals';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runCleanUps } from '../../src/jobs/clean-ups';
+import { runCleanUps } from '../../src/worker/clean-ups';
 import { createRequest, sendLetter } from '../support/letters';
 import { createAccount, createEmail, createMember, createMembers } from '../support/members';
 import { getOutcome } from '../support/refusals';

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { addHours, subSeconds } from 'date-fns';
 import { sql } from 'kysely';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { runCleanUps } from '../../src/jobs/clean-ups';
+import { runCleanUps } from '../../src/worker/clean-ups';
 import { enqueueJob } from '../../src/jobs/enqueue-job';
-import { startWorker, unlockAbandonedJobs } from '../../src/jobs/worker';
+import { startWorker, unlockAbandonedJobs } from '../../src/worker/worker';
 import { listJobs, runDueJobs } from '../support/jobs';
 import { setUpServer } from '../support/set-up-server';
 

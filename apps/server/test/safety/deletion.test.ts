@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { runCleanUps } from '../../src/jobs/clean-ups';
+import { runCleanUps } from '../../src/worker/clean-ups';
 import { createPenPals, createRequest, listConnectionIds, sendLetter } from '../support/letters';
 import { createAccount, createMember, createMembers } from '../support/members';
 import {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runCleanUps } from '../../src/jobs/clean-ups';
+import { runCleanUps } from '../../src/worker/clean-ups';
 import { createPenPals, sendLetter } from '../support/letters';
 import { createMembers, profileFactory } from '../support/members';
 import {

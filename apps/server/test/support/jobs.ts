@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { createRunnerOptions } from '../../src/jobs/worker';
+import { createRunnerOptions } from '../../src/worker/worker';
 import type { TestServer } from './test-server';
 
 /** Moves the run time of the jobs that `jobIds` lists or that were attempted, or else of all jobs. */

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { revokeAppleToken } from '../features/accounts/apple-revocation';
 import { fanOutLetterPush, sendLetterPush } from '../features/push/send-letter-push';
 import { runCleanUps } from './clean-ups';
-import type { JobName, JobPayloads } from './job-payloads';
+import type { JobName, JobPayloads } from '../jobs/job-payloads';
 
 type Task<Name extends JobName> = (context: Context, payload: JobPayloads[Name]) => Promise<void>;
 

@@ -1,5 +1,5 @@
 import { createSigner } from 'fast-jwt';
-import { Client, H2CClient } from 'undici';
+import { Client, H2CClient, Pool } from 'undici';
 import * as z from 'zod';
 import type { PushSender } from '../services/push-sender';
 
@@ -20,13 +20,18 @@ export interface ApnsSettings {
 
 const errorResponseSchema = z.object({ reason: z.string() });
 
+/** APNs speaks only HTTP/2, which Node's own fetch does not. */
+function createHttp2Client(origin: URL) {
+  return origin.protocol === 'https:'
+    ? new Client(origin, { allowH2: true })
+    : new H2CClient(origin);
+}
+
 export function createApnsPushSender(settings: ApnsSettings): PushSender {
   const { teamId, bundleId, keyId, privateKey, baseUrl = 'https://api.push.apple.com' } = settings;
   const signToken = createSigner({ key: privateKey, algorithm: 'ES256', kid: keyId, iss: teamId });
-  // APNs speaks only HTTP/2, which Node's own fetch does not.
-  const client = baseUrl.startsWith('https:')
-    ? new Client(baseUrl, { allowH2: true })
-    : new H2CClient(baseUrl);
+  // A pool, because one undici client sends one POST at a time.
+  const pool = new Pool(baseUrl, { factory: createHttp2Client });
   let providerToken = { value: '', expiresAtMs: 0 };
 
   function getProviderToken(): string {
@@ -38,7 +43,7 @@ export function createApnsPushSender(settings: ApnsSettings): PushSender {
 
   return {
     async send({ to, title, body, data }) {
-      const response = await client.request({
+      const response = await pool.request({
         method: 'POST',
         path: `/3/device/${encodeURIComponent(to)}`,
         headers: {

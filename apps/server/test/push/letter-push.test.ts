@@ -1,7 +1,5 @@
-import { addHours } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setLetterState } from '../../src/features/letters/set-letter-state';
-import { enqueueLetterPush } from '../../src/features/push/enqueue-letter-push';
 import { listJobs, runDueJobs } from '../support/jobs';
 import { connectMembers, letterFactory, sendLetter } from '../support/letters';
 import { createAccount, createMember, createMembers } from '../support/members';
@@ -77,13 +75,13 @@ describe('the message', () => {
   });
 
   test('a push waits until its letter arrives', async () => {
+    const id = await connectMembers(recipient, sender);
+    await sender.call('choosePace', { id, pace: 'week' });
+    await recipient.call('choosePace', { id, pace: 'week' });
     const { letter } = await sendLetter(sender, recipient);
-    await dispatchPushes();
-    const arrivesAt = addHours(server.clock.now(), 5);
-    await enqueueLetterPush(server.context, server.db, { letterId: letter.id, arrivesAt });
 
     expect(await dispatchPushes()).toEqual([]);
-    server.clock.set(arrivesAt);
+    server.clock.set(letter.arrivesAt);
     expect(await dispatchPushes()).toEqual(['phone']);
   });
 });

@@ -38,6 +38,17 @@ describe('APNs', () => {
     expect(second.headers.authorization).toBe(first.headers.authorization);
   });
 
+  test('a stalled request does not hold up another', async () => {
+    let endStall;
+    apns.errorsByToken.set('stalled', new Promise((resolve) => (endStall = resolve)));
+    const stalledSend = pushSender.send({ ...message, to: 'stalled' }, 'ios');
+
+    expect(await pushSender.send(message, 'ios')).toBe('sent');
+
+    endStall({ status: 410, reason: 'Unregistered' });
+    await stalledSend;
+  });
+
   test('renews the provider token before Apple would refuse it', async () => {
     await pushSender.send(message, 'ios');
     vi.setSystemTime(addMinutes(new Date(), 61));

@@ -8,7 +8,7 @@ export async function startApnsServer() {
   const identifiers = { teamId: 'TEAM123456', keyId: 'KEY1234567', bundleId: 'org.example.app' };
   /** The accepted notifications. */
   const notifications = [];
-  /** Set `{ status, reason }` for a device token to refuse its notifications. */
+  /** Set `{ status, reason }`, or a promise of it, for a device token to refuse its notifications. */
   const errorsByToken = new Map();
 
   const app = fastify({ http2: true, forceCloseConnections: true });
@@ -25,7 +25,7 @@ export async function startApnsServer() {
     if (headers['apns-topic'] !== identifiers.bundleId) {
       return reply.status(400).send({ reason: 'DeviceTokenNotForTopic' });
     }
-    const error = errorsByToken.get(params.token);
+    const error = await errorsByToken.get(params.token);
     if (error) return reply.status(error.status).send({ reason: error.reason });
 
     notifications.push({ token: params.token, headers, payload: body });

@@ -67,6 +67,7 @@ export const nativeModules = {
     setValueWithKeyAsync: async (value, key) => device.keychain.set(key, value),
     deleteValueWithKeyAsync: async (key) => device.keychain.delete(key),
   },
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
     setNotificationChannelAsync: async (channelId) => device.channelIds.add(channelId),
   },
@@ -92,6 +93,7 @@ export const nativeModules = {
       device.lastNotificationResponse = null;
     },
   },
+  ExpoTopicSubscriptionModule: {},
   ExpoPushTokenManager: {
     addListener,
     async getDevicePushTokenAsync() {

@@ -1,6 +1,7 @@
 import { envelopeIds, stationeryIds } from '@penpal/contract';
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Envelope } from '../../src/features/styles/envelope';
+import { SealingAnimation } from '../../src/features/styles/sealing-animation';
 import { Stationery } from '../../src/features/styles/stationery';
 import { Text } from '../../src/ui/text';
 
@@ -74,4 +75,13 @@ test('a change of text does not redraw the stationery', async () => {
   await screen.rerenderAsync(createSheet('herbarium', 'Dear Ada, it snowed.'));
 
   expect(listNativeViews('RNSVGPath')[0].props).toBe(initialProps);
+});
+
+test('the native Lottie view gets an animation of at most one second', async () => {
+  await renderAsync(<SealingAnimation envelopeId="kraft" stationeryId="cotton" width={320} />);
+
+  const [lottieView] = listNativeViews('LottieAnimationView');
+
+  const { op: frameCount, fr: framesPerSecond } = JSON.parse(lottieView.props.sourceJson);
+  expect(frameCount / framesPerSecond).toBeLessThanOrEqual(1);
 });

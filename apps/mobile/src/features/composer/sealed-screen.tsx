@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 import { EntryLayout } from '../accounts/entry-layout';
 import { useOwnMember } from '../accounts/use-me';
 import { useRequestPushPermission } from '../push/use-request-push-permission';
-import { Envelope } from '../styles/envelope';
+import { SealingAnimation } from '../styles/sealing-animation';
 
 const title = 'Sealed and sent';
 
@@ -35,9 +35,9 @@ export function SealedScreen({ result }: { result: Output<'sendLetter'> }) {
   return (
     <EntryLayout>
       <Column gap="xl" style={{ alignItems: 'center' }}>
-        <Envelope
+        <SealingAnimation
           envelopeId={letter.envelopeId}
-
+          stationeryId={letter.stationeryId}
           addressee={connection.member.displayName}
           postmark={{ country, sentAt: letter.createdAt }}
           width={width}

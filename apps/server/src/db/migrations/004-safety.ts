@@ -1,3 +1,10 @@
+// A GIN index on `reasons` has no order, so each page would sort every case with that reason.
+const reasonIndexes = ['spam', 'scam', 'harassment', 'sexual', 'underage', 'other'].map(
+  (reason) => `
+create index on cases (priority, queued_at, id) where closed_at is null and reasons @> '{${reason}}';
+create index on cases (closed_at, id) where closed_at is not null and reasons @> '{${reason}}';`,
+);
+
 export const safetyMigration = `
 create table blocks (
   blocker_id uuid not null references members,
@@ -5,9 +12,10 @@ create table blocks (
   -- Null if the blocker could not see the member at the time.
   blocked_name text,
   created_at timestamptz(3) not null,
-  primary key (blocker_id, blocked_id)
+  primary key (blocked_id, blocker_id)
 );
-create index on blocks (blocked_id, blocker_id);
+create index blocks_by_pair
+  on blocks (least(blocker_id, blocked_id), greatest(blocker_id, blocked_id));
 create index on blocks (blocker_id, created_at, blocked_id);
 
 create table cases (
@@ -38,7 +46,7 @@ create index on cases (priority, queued_at, id) where closed_at is null;
 create index on cases (priority, queued_at, id) where has_pending_appeal;
 create index on cases (closed_at, id) where closed_at is not null;
 create index on cases (closed_at) where not is_evidence_erased;
-create index on cases using gin (reasons);
+${reasonIndexes.join('')}
 
 create table reports (
   id uuid primary key default gen_random_uuid(),
@@ -84,6 +92,7 @@ create table restrictions (
   lifted_at timestamptz(3)
 );
 create index on restrictions (member_id, kind) where lifted_at is null;
+create index on restrictions (member_id, created_at, id);
 create index on restrictions (case_id);
 create index on restrictions (evidence_id) where evidence_id is not null;
 

@@ -6,11 +6,17 @@ import type { SqlValue } from '../../db/prepare-query';
 
 type MemberId = SqlValue<string>;
 
+/** Matches two columns to two members in either order, as the indexes on pairs are defined. */
+function matchesPair(columns: [string, string], firstId: MemberId, secondId: MemberId) {
+  const columnPair = sql.join(columns.map((column) => sql.ref(column)));
+  const memberPair = sql`${firstId}::uuid, ${secondId}::uuid`;
+  return sql<SqlBool>`least(${columnPair}) = least(${memberPair})
+    and greatest(${columnPair}) = greatest(${memberPair})`;
+}
+
 export function isNotBlocked(viewerId: MemberId, memberId: MemberId) {
-  return sql<SqlBool>`(
-    not exists (select from blocks where blocker_id = ${viewerId} and blocked_id = ${memberId})
-    and not exists (select from blocks where blocker_id = ${memberId} and blocked_id = ${viewerId})
-  )`;
+  const isPair = matchesPair(['blocks.blockerId', 'blocks.blockedId'], viewerId, memberId);
+  return sql<SqlBool>`not exists (select from blocks where ${isPair})`;
 }
 
 function selectActiveRestrictions(memberId: MemberId, kinds: readonly RestrictionKind[]) {
@@ -37,13 +43,12 @@ export function isProfilePublic() {
 
 /** Matches the pending or accepted row of `connections` for a pair, through its unique index. */
 export function isOpenConnectionBetween(firstId: MemberId, secondId: MemberId) {
-  return sql<SqlBool>`(
-    least(connections.requester_id, connections.recipient_id)
-      = least(${firstId}::uuid, ${secondId}::uuid)
-    and greatest(connections.requester_id, connections.recipient_id)
-      = greatest(${firstId}::uuid, ${secondId}::uuid)
-    and connections.state in ('pending', 'accepted')
-  )`;
+  const isPair = matchesPair(
+    ['connections.requesterId', 'connections.recipientId'],
+    firstId,
+    secondId,
+  );
+  return sql<SqlBool>`(${isPair} and connections.state in ('pending', 'accepted'))`;
 }
 
 export function isPenPal(viewerId: MemberId, memberId: MemberId) {
@@ -109,45 +114,64 @@ export function selectVisibleConnections(db: Database, viewerId: MemberId) {
     .where(hasNoRestriction(incomingRequesterId, ['hidden']));
 }
 
+const isNotHidden = sql<SqlBool>`letters.state = 'sent'`;
+
 /**
- * The letters of one connection from `selectVisibleConnections`. A letter in transit has a null
- * `body` for both members, and is not unread yet.
+ * The query's `letters` row as the viewer sees it. A letter in transit has a null `body` for both
+ * members, and is not unread yet.
  */
+function listLetterColumns(viewerId: MemberId, now: SqlValue<Date>) {
+  // An immediate letter has arrived, even if another server's clock dated it slightly ahead.
+  const hasArrived = sql`(letters.arrives_at = letters.created_at or letters.arrives_at <= ${now})`;
+  return [
+    'letters.id',
+    'letters.connectionId',
+    'letters.senderId',
+    'letters.stationeryId',
+    'letters.envelopeId',
+    'letters.createdAt',
+    'letters.arrivesAt',
+    'letters.isAlsoSentToOthers',
+    sql<string | null>`case when ${hasArrived} then letters.body end`.as('body'),
+    sql<string | null>`case when ${hasArrived} then letters.search_text end`.as('searchText'),
+    sql<Caution[]>`case
+        when letters.recipient_id = ${viewerId} and ${hasArrived} then letters.cautions else '{}'
+      end`.as('cautions'),
+    sql<boolean>`letters.sender_id = ${viewerId}`.as('isMine'),
+    sql<boolean>`(letters.recipient_id = ${viewerId} and letters.read_at is null
+        and ${hasArrived})`.as('isUnread'),
+  ] as const;
+}
+
+/** The letters of one connection from `selectVisibleConnections`, as `letter`. */
 export function selectLettersOfConnection(
   db: Database,
   connectionId: Expression<string>,
   viewerId: MemberId,
   now: SqlValue<Date>,
 ) {
-  // An immediate letter has arrived, even if another server's clock dated it slightly ahead.
-  const hasArrived = sql`(letters.arrives_at = letters.created_at or letters.arrives_at <= ${now})`;
   const letters = db
     .selectFrom('letters')
-    .select([
-      'letters.id',
-      'letters.connectionId',
-      'letters.senderId',
-      'letters.stationeryId',
-      'letters.envelopeId',
-      'letters.createdAt',
-      'letters.arrivesAt',
-      'letters.isAlsoSentToOthers',
-      sql<string | null>`case when ${hasArrived} then letters.body end`.as('body'),
-      sql<string | null>`case when ${hasArrived} then letters.search_text end`.as('searchText'),
-      sql<Caution[]>`case
-        when letters.recipient_id = ${viewerId} and ${hasArrived} then letters.cautions else '{}'
-      end`.as('cautions'),
-      sql<boolean>`letters.sender_id = ${viewerId}`.as('isMine'),
-      sql<boolean>`(letters.recipient_id = ${viewerId} and letters.read_at is null
-        and ${hasArrived})`.as('isUnread'),
-    ])
+    .select(listLetterColumns(viewerId, now))
     .where('letters.connectionId', '=', connectionId)
-    .where('letters.state', '=', sql.lit('sent'));
+    .where(isNotHidden);
   return db.selectFrom(letters.as('letter'));
 }
 
 /** Every letter that the viewer may see, as `letter`, joined to its `connection`. */
 export function selectVisibleLetters(db: Database, viewerId: MemberId, now: SqlValue<Date>) {
-  const letters = selectLettersOfConnection(db, sql.ref('connection.id'), viewerId, now);
-  return selectVisibleConnections(db, viewerId).crossJoinLateral(letters.selectAll().as('letter'));
+  // PostgreSQL merges the two sides' sorted index scans only if neither side has its own WHERE.
+  const selectSide = (ownColumn: 'senderId' | 'recipientId') =>
+    db.selectFrom('letters').selectAll().select(sql.ref<string>(ownColumn).as('viewerId'));
+  const letters = db
+    .selectFrom(selectSide('senderId').unionAll(selectSide('recipientId')).as('letters'))
+    .select(listLetterColumns(viewerId, now))
+    .where('letters.viewerId', '=', viewerId)
+    .where(isNotHidden);
+  const connection = selectVisibleConnections(db, viewerId)
+    .selectAll()
+    .where('connection.id', '=', sql.ref<string>('letter.connectionId'))
+    // The limit stops the planner from starting at connections, where it would sort all their letters.
+    .limit(sql.lit(1));
+  return db.selectFrom(letters.as('letter')).crossJoinLateral(connection.as('connection'));
 }

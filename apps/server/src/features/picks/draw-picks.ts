@@ -7,7 +7,9 @@ import { isRecentlyActive, selectCandidates, type PickCriteria } from './candida
 type Criteria = QueryParameters<PickCriteria>;
 
 const pickCount = sql.lit(limits.picksPerDay);
-const sampleSize = 1000;
+const maxSerialNumber = sql`(select max(serial_number) from members)`;
+// Balances the cost of a failed sample against the cost of reading the tier that it failed on.
+const maxSampleSize = sql`(4 * sqrt(${maxSerialNumber}))::integer`;
 const maxInterestCountToSample = 2;
 
 /** Takes the first candidates from `shuffledIds`, so that exclusions run on few rows. */
@@ -50,26 +52,23 @@ function drawByTier(db: Database, criteria: Criteria) {
 
 /**
  * A viewer with few interests has a top tier too large to read. Rejection sampling draws from it
- * uniformly. Null when the sample holds too few, which means that the tier is small.
+ * uniformly. Null when the sample holds too few or repeats a member, as happens in a small tier.
  */
 function drawBySampling(db: Database, criteria: Criteria) {
   const interests = sql`${criteria.viewerInterests}::text[]`;
   const shuffledSample = sql`
     select members.id from (
-      select serial_number from (
-        select distinct 1 + floor(random() * (select max(serial_number) from members))::integer
-        from generate_series(1, ${sql.lit(sampleSize)})
-      ) as drawn(serial_number)
-      order by random()
+      select 1 + floor(random() * ${maxSerialNumber})::integer as serial_number
+      from generate_series(1, ${maxSampleSize})
     ) as sample, lateral (
       select members.id, members.interests from members
-      where members.serial_number = sample.serial_number limit 1
+      where members.serial_number = sample.serial_number and ${isRecentlyActive(criteria)} limit 1
     ) as members
     where members.interests @> ${interests}`;
   return sql`(
     select array_agg(pick.id) from (${takeCandidates(db, criteria, shuffledSample)}) as pick
     where cardinality(${interests}) <= ${sql.lit(maxInterestCountToSample)}
-    having count(*) = ${pickCount}
+    having count(distinct pick.id) = ${pickCount}
   )`;
 }
 

@@ -1,6 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import { BasicConstraintsExtension, Extension, X509CertificateGenerator } from '@peculiar/x509';
+import { randomUUID, type webcrypto } from 'node:crypto';
+import {
+  BasicConstraintsExtension,
+  Extension,
+  X509CertificateGenerator,
+  type X509Certificate,
+} from '@peculiar/x509';
 import { CompactSign } from 'jose';
+
+type Payload = Record<string, unknown>;
+
+interface Issuer {
+  certificate: X509Certificate;
+  privateKey: webcrypto.CryptoKey;
+}
 
 const bundleId = 'example.penpalletter';
 const appAppleId = 1234567890;
@@ -13,7 +25,11 @@ const intermediateMarker = new Extension('1.2.840.113635.100.6.2.1', false, asn1
 const authorityConstraint = new BasicConstraintsExtension(true, undefined, true);
 
 /** Self-signed if `issuer` is omitted. */
-async function issueCertificate(subject, extensions, issuer?) {
+async function issueCertificate(
+  subject: string,
+  extensions: Extension[],
+  issuer?: Issuer,
+): Promise<Issuer> {
   const keys = await crypto.subtle.generateKey(algorithm, false, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.create({
     subject,
@@ -29,7 +45,7 @@ async function issueCertificate(subject, extensions, issuer?) {
 }
 
 /** Signs data as the App Store does, under a new root. `extensions` go on the other certificates. */
-export async function createAppStoreDouble(extensions = []) {
+export async function createAppStoreDouble(extensions: Extension[] = []) {
   const root = await issueCertificate('CN=Test Root', [authorityConstraint]);
   const intermediate = await issueCertificate(
     'CN=Test Intermediate',
@@ -39,14 +55,18 @@ export async function createAppStoreDouble(extensions = []) {
   const leaf = await issueCertificate('CN=Test Signing', [leafMarker, ...extensions], intermediate);
   const x5c = [leaf, intermediate, root].map(({ certificate }) => certificate.toString('base64'));
 
-  function signPayload(payload) {
+  function signPayload(payload: Payload) {
     return new CompactSign(Buffer.from(JSON.stringify(payload)))
       .setProtectedHeader({ alg: 'ES256', x5c })
       .sign(leaf.privateKey);
   }
 
   /** Signs a notification and its nested payloads at `transaction.signedDate`. */
-  async function signNotification(notificationType, transaction, { renewal, data } = {}) {
+  async function signNotification(
+    notificationType: string,
+    transaction: Payload,
+    { renewal, data }: { renewal?: Payload; data?: Payload } = {},
+  ) {
     const { environment, signedDate } = transaction;
     const renewalInfo = { environment, signedDate, autoRenewStatus: 1, ...renewal };
     return signPayload({
@@ -100,7 +120,11 @@ export function buildTransaction(fields = {}) {
 }
 
 /** A later transaction of the same subscription. */
-export function buildNextTransaction(transaction, startDayIndex, endDayIndex) {
+export function buildNextTransaction(
+  transaction: Payload,
+  startDayIndex: number,
+  endDayIndex: number,
+) {
   return {
     ...transaction,
     transactionId: randomUUID(),
@@ -110,6 +134,6 @@ export function buildNextTransaction(transaction, startDayIndex, endDayIndex) {
   };
 }
 
-export function buildRefund(transaction, dayIndex) {
+export function buildRefund(transaction: Payload, dayIndex: number) {
   return { ...transaction, signedDate: getDayTime(dayIndex), revocationDate: getDayTime(dayIndex) };
 }

@@ -14,13 +14,21 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
 
+/** The key that should activate each role, but that react-native-web ignores. */
+const unhandledKeysByRole = {
+  button: null,
+  link: 'Enter',
+  tab: ' ',
+  checkbox: ' ',
+  radio: ' ',
+  switch: ' ',
+};
+
 /** The base of everything that can be pressed. */
 export function Touchable({ style, onPress, ...props }: TouchableProps) {
-  // react-native-web activates only buttons with the space bar. Phones ignore this handler.
   const keyboardProps = {
-    onKeyDown(event: { key?: string; preventDefault: () => void }) {
-      if (event.key !== ' ' || props.disabled || props.role === 'button' || props.role === 'link')
-        return;
+    onKeyDown(event: { key: string; preventDefault: () => void }) {
+      if (props.disabled || event.key !== unhandledKeysByRole[props.role]) return;
       event.preventDefault();
       onPress();
     },

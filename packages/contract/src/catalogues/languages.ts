@@ -1,10 +1,9 @@
-import englishNames from 'countries-list/minimal/languages.en.min.json' with { type: 'json' };
-import nativeNames from 'countries-list/minimal/languages.native.min.json' with { type: 'json' };
+import iso6391 from 'iso-639-1';
 import { compareByName } from './catalogue';
 
-/** ISO 639-1 languages. `aliases` holds each language's name for itself. */
-export const languages = Object.entries(englishNames)
-  .map(([id, name]) => ({ id, name, aliases: [nativeNames[id as keyof typeof nativeNames]] }))
-  .sort(compareByName);
+export const languageIds: string[] = iso6391.getAllCodes();
 
-export const languageIds = languages.map((language) => language.id);
+/** ISO 639-1 languages. `aliases` holds each language's name for itself. */
+export const languages = languageIds
+  .map((id) => ({ id, name: iso6391.getName(id), aliases: [iso6391.getNativeName(id)] }))
+  .sort(compareByName);

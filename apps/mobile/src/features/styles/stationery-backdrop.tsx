@@ -7,7 +7,7 @@ import {
   type Size,
   type StationeryId,
 } from '@penpal/contract';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/theme';

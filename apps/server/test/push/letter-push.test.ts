@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setLetterState } from '../../src/features/letters/set-letter-state';
+import { fanOutLetterPush } from '../../src/features/push/send-letter-push';
 import { listJobs, runDueJobs } from '../support/jobs';
 import { connectMembers, letterFactory, sendLetter } from '../support/letters';
 import { createAccount, createMember, createMembers } from '../support/members';
@@ -156,6 +157,15 @@ describe('failures', () => {
     await sendLetter(sender, recipient);
 
     expect(await dispatchPushes()).toEqual(['phone', 'tablet', 'tablet', 'tablet']);
+  });
+
+  test('a fan-out job that runs again after a crash sends nothing more', async () => {
+    const { letter } = await sendLetter(sender, recipient);
+    expect(await dispatchPushes()).toEqual(['phone']);
+
+    await fanOutLetterPush(server.context, { letterId: letter.id });
+
+    expect(await dispatchPushes()).toEqual([]);
   });
 
   test('an invalid token is cleared after one attempt', async () => {

@@ -5,4 +5,9 @@ create table push_devices (
   token text not null unique,
   platform text not null check (platform in ('ios', 'android'))
 );
+
+-- Letters whose push jobs have been enqueued.
+create table pushed_letters (
+  letter_id uuid primary key references letters on delete cascade
+);
 `;

@@ -6,4 +6,7 @@ export interface PushTables {
     token: string;
     platform: PushDevice['platform'];
   };
+  pushedLetters: {
+    letterId: string;
+  };
 }

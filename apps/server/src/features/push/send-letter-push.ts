@@ -24,6 +24,15 @@ export async function fanOutLetterPush(
   if (devices.length === 0) return;
   const options = { runAt: context.clock.now(), maxAttempts: maxPushAttempts };
   await context.db.transaction().execute(async (transaction) => {
+    // This job runs again if the server dies between the commit and the job's completion.
+    const newRow = await transaction
+      .insertInto('pushedLetters')
+      .values({ letterId })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('letterId')
+      .executeTakeFirst();
+    if (!newRow) return;
+
     for (const { sessionId } of devices) {
       await enqueueJob(transaction, 'sendLetterPush', { letterId, sessionId }, options);
     }

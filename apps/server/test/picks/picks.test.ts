@@ -1,14 +1,17 @@
 import { subDays } from 'date-fns';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import { sendLetter } from '../support/letters';
 import { createMember, createMembers, profileFactory, restrictMember } from '../support/members';
-import { setUpServer } from '../support/set-up-server';
+import { startTestServer, type TestServer } from '../support/test-server';
 
-const server = await setUpServer();
+let server: TestServer;
 
-beforeEach(() => sql`truncate members restart identity cascade`.execute(server.db).then(() => {}));
+// Every member is a candidate for every other, so each test needs an empty database.
+beforeEach(async () => {
+  server = await startTestServer();
+  return server.stop;
+});
 
 async function listPickIds(viewer) {
   return (await viewer.call('listPicks')).items.map((pick) => pick.id);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { readDeviceStorage } from './support/device-storage';
 import { expect, test } from './support/fixtures';
 import { createAdaAndBen } from './support/pen-pals';
 import {
@@ -76,7 +78,7 @@ test('sign-out warns of a draft that is only on this device, then wipes it', asy
   await pressButton(page.getByRole('dialog'), 'Sign out');
 
   await expect(page.getByLabel('Email address')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(letterText);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(letterText);
 });
 
 test('sending again after a lost response makes one letter', async ({ openApp, server }) => {
@@ -164,3 +166,54 @@ test(
     expect((await listServerDrafts(ada))[0].id).not.toBe(sentDraft.id);
   },
 );
+
+test('text that arrives from another device during a send is kept', async ({ openApp, server }) => {
+  const { ada, replyPath } = await createAdaAndBen(server);
+  const page = await openApp(ada, replyPath);
+  await getLetterInput(page).fill(letterText);
+  await waitForServerBodies(ada, [letterText]);
+  const [draft] = await listServerDrafts(ada);
+  const longerText = `${letterText} Added on the laptop.`;
+  await page.route('**/api/v1/letters/*', async (route) => {
+    await ada.call('saveDraft', {
+      ...draft,
+      body: longerText,
+      revision: randomUUID(),
+      baseRevision: draft.revision,
+    });
+    await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+    await expect(getLetterInput(page)).toHaveValue(longerText);
+    await route.continue();
+  });
+
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Reply');
+
+  await expect(getLetterInput(page)).toHaveValue(longerText);
+});
+
+test('a sign-out whose response is lost still removes the drafts', async ({ openApp, server }) => {
+  const { ada, replyPath } = await createAdaAndBen(server);
+  const page = await openApp(ada, replyPath);
+  await getLetterInput(page).fill(letterText);
+  await page.goto('/settings');
+  await page.route('**/api/v1/session', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(letterText);
+});
+
+test('an unsaved private note survives a reload', async ({ openApp, server }) => {
+  const { ada, connectionId } = await createAdaAndBen(server);
+  const page = await openApp(ada, `/notes/${connectionId}`);
+  await page.getByLabel('Things to remember').fill('Allergic to walnuts');
+
+  await page.reload();
+
+  await expect(page.getByLabel('Things to remember')).toHaveValue('Allergic to walnuts');
+});

@@ -9,7 +9,12 @@ const baseDraft = {
   body: 'Dear Ben',
   revision: 'base',
 };
-const syncedDraft = { ...baseDraft, syncedRevision: 'base', otherVersions: [] };
+const syncedDraft = {
+  ...baseDraft,
+  syncedRevision: 'base',
+  pushedRevisions: [],
+  otherVersions: [],
+};
 
 function editLocally(body) {
   return { ...syncedDraft, body, revision: 'local' };
@@ -58,5 +63,14 @@ test('a changed copy of a draft sent elsewhere stays under a new id', () => {
 test('a discard does not remove text written elsewhere since', () => {
   expect(reconcileDraft(editLocally(''), editOnServer('Hello'), 'new-id')).toMatchObject({
     body: 'Hello',
+  });
+});
+
+test("a device's own upload is no conflict after its response was lost", () => {
+  const localDraft = { ...editLocally('the'), pushedRevisions: ['server'] };
+
+  expect(reconcileDraft(localDraft, editOnServer('teh'), 'new-id')).toMatchObject({
+    body: 'the',
+    otherVersions: [],
   });
 });

@@ -7,7 +7,7 @@ export type AccountStorage = ReturnType<typeof createAccountStorage>;
 export function createAccountStorage(accountId: string) {
   const accountPrefix = `account/${accountId}/`;
   // A screen that saves while it unmounts must not bring back data after sign-out.
-  let isWiped = false;
+  let isDeleted = false;
 
   async function listKeys(keyPrefix: string): Promise<string[]> {
     const keys = await AsyncStorage.getAllKeys();
@@ -15,6 +15,7 @@ export function createAccountStorage(accountId: string) {
   }
 
   return {
+    accountId,
     async readItem<Value>(key: string): Promise<Value | null> {
       const json = await AsyncStorage.getItem(accountPrefix + key);
       return json === null ? null : (JSON.parse(json) as Value);
@@ -25,12 +26,12 @@ export function createAccountStorage(accountId: string) {
     },
     /** A null `value` removes the item. */
     async writeItem(key: string, value: unknown): Promise<void> {
-      if (isWiped) return;
+      if (isDeleted) return;
       if (value === null) await AsyncStorage.removeItem(accountPrefix + key);
       else await AsyncStorage.setItem(accountPrefix + key, JSON.stringify(value));
     },
-    async wipeItems(): Promise<void> {
-      isWiped = true;
+    async deleteAllItems(): Promise<void> {
+      isDeleted = true;
       const keys = await listKeys('');
       if (keys.length > 0) await AsyncStorage.multiRemove(keys);
     },

@@ -50,24 +50,35 @@ function refreshAccessToken(): Promise<void> {
   return pendingRefresh;
 }
 
+/** Neither the input nor the response may cross a change of account. */
+async function sendAsAccount<Name extends EndpointName>(
+  name: Name,
+  input: RequestInput<Name>,
+  accountId: string | null,
+) {
+  const assertSameAccount = () => {
+    if (!accountId || accountId !== useSession.getState().accountId)
+      throw new Refusal('session_ended');
+  };
+  assertSameAccount();
+  if (!useSession.getState().accessToken) throw new Refusal('unauthenticated');
+  const response = await sendRequest(name, input);
+  assertSameAccount();
+  return response;
+}
+
 /** Calls an endpoint as the signed-in account. With an expired token, refreshes and retries once. */
 export async function callApi<Name extends EndpointName>(
   name: Name,
   input: RequestInput<Name>,
+  accountId = useSession.getState().accountId,
 ): Promise<Output<Name>> {
   if (endpoints[name].access === 'public') return sendRequest(name, input);
-
-  const { accountId, accessToken } = useSession.getState();
-  if (!accountId) throw new Refusal('session_ended');
-  if (accessToken) {
-    try {
-      return await sendRequest(name, input);
-    } catch (error) {
-      if (!isRefusal(error, 'unauthenticated')) throw error;
-    }
+  try {
+    return await sendAsAccount(name, input, accountId);
+  } catch (error) {
+    if (!isRefusal(error, 'unauthenticated')) throw error;
   }
   await refreshAccessToken();
-  // Browser tabs share one cookie, and another tab may have signed in to a different account.
-  if (useSession.getState().accountId !== accountId) throw new Refusal('session_ended');
-  return sendRequest(name, input);
+  return sendAsAccount(name, input, accountId);
 }

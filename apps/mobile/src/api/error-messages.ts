@@ -76,6 +76,7 @@ const messagesByCode: Record<RefusalCode, string | ((details: RefusalDetails) =>
   quota_exceeded: (details) =>
     `You've sent today's ${limits.freeLettersPerDay} free letters. ${describeRetry(details)}`,
   send_rate_limit: `That's ${limits.sends.count} letters in a minute. Wait a moment, then send again.`,
+  edit_rate_limit: `That's ${limits.edits.count} changes in a minute. Wait a moment, then try again.`,
   post_limit: (details) => `That's ${limits.posts.count} posts in a day. ${describeRetry(details)}`,
 
   report_limit: (details) =>

@@ -5,7 +5,8 @@ import { writeRefreshToken } from './refresh-token-store';
 
 const accountIdKey = 'session/account-id';
 
-export type SessionEndReason = 'signed-out' | 'expired' | 'underage' | 'deleted';
+export type SessionEndReason =
+  'signed-out' | 'expired' | 'underage' | 'deleted' | 'deletion-unconfirmed';
 
 interface SessionState {
   isRestored: boolean;
@@ -23,9 +24,12 @@ export const useSession = create<SessionState>(() => ({
   endReason: null,
 }));
 
-/** Trusts the device at launch, so that the app opens without waiting for the server. */
+/** Takes the account from the device, so that the app opens without waiting for the server. */
 export async function restoreSession(): Promise<void> {
-  useSession.setState({ isRestored: true, accountId: await AsyncStorage.getItem(accountIdKey) });
+  const accountId = await AsyncStorage.getItem(accountIdKey);
+  const session = useSession.getState();
+  if (session.isRestored && session.accountId === accountId) return;
+  useSession.setState({ isRestored: true, accountId, accessToken: null });
 }
 
 export async function startSession({
@@ -38,9 +42,12 @@ export async function startSession({
   useSession.setState({ accountId, accessToken, endReason: null });
 }
 
-/** Forgets the session and its cache. Drafts stay: `useLeaveAccount` is what wipes them. */
+/** Forgets the session and its cache. Drafts stay: `useLeaveAccount` is what deletes them. */
 export async function endSession(endReason: SessionEndReason): Promise<void> {
+  const { accountId } = useSession.getState();
   useSession.setState({ accountId: null, accessToken: null, endReason });
+  // Another browser tab may have signed in to a different account since.
+  if ((await AsyncStorage.getItem(accountIdKey)) !== accountId) return;
   await AsyncStorage.removeItem(accountIdKey);
   await writeRefreshToken(undefined);
 }

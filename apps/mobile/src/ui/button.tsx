@@ -8,7 +8,6 @@ import { Touchable } from './touchable';
 const contentColorsByVariant = {
   primary: 'paper',
   secondary: 'ink',
-  danger: 'wax',
   quiet: 'airmail',
 } as const;
 
@@ -37,7 +36,6 @@ const useStyles = createStyles((colors) => ({
   },
   primary: { backgroundColor: colors.wax },
   secondary: { borderWidth: 1, borderColor: colors.outline },
-  danger: { borderWidth: 1, borderColor: colors.wax },
   quiet: { minHeight: minTargetSize, paddingHorizontal: space.sm },
   iconButton: {
     width: minTargetSize,

@@ -1,7 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { space } from './theme';
@@ -39,4 +43,9 @@ export function KeyboardFooter({ children }: { children: ReactNode }) {
       {children}
     </KeyboardStickyView>
   );
+}
+
+/** How much of the window the keyboard covers. */
+export function useKeyboardHeight(): number {
+  return useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 }

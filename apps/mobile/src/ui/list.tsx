@@ -103,7 +103,7 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
 
   const nextPageControl = query.isFetchingNextPage ? (

@@ -5,7 +5,7 @@ import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form';
 import { Column } from '../../ui/layout';
-import { describeSignInError, rememberAttempt } from './sign-in';
+import { describeSignInError, storeAttemptId } from './sign-in';
 
 export interface SignInAttempt {
   attemptId: string;
@@ -15,7 +15,7 @@ export interface SignInAttempt {
 export function useRequestSignIn(onRequested: (attempt: SignInAttempt) => void) {
   return useApiMutation('requestSignIn', {
     async onSuccess({ attemptId }, { email }) {
-      await rememberAttempt(attemptId);
+      await storeAttemptId(attemptId);
       onRequested({ attemptId, email });
     },
   });

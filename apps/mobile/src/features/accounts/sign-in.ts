@@ -5,7 +5,7 @@ import { describeError } from '../../api/error-messages';
 const attemptIdKey = 'session/sign-in-attempt-id';
 
 /** Remembers that this app asked for the attempt, so that its link signs in without a tap. */
-export function rememberAttempt(attemptId: string): Promise<void> {
+export function storeAttemptId(attemptId: string): Promise<void> {
   return AsyncStorage.setItem(attemptIdKey, attemptId);
 }
 

@@ -1,9 +1,10 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createAccountStorage, type AccountStorage } from '../../api/account-storage';
 import { persistCache } from '../../api/persist-cache';
 import { restoreSession, useSession } from '../../api/session';
+import { restoreStoredMe } from './use-stored-me';
 
 interface OpenAccount {
   id: string;
@@ -31,8 +32,10 @@ async function switchAccount(queryClient: QueryClient, accountId: string | null)
     isCacheRestored: false,
   };
   useOpenAccount.setState({ account });
+  const isCurrentAccount = () => useOpenAccount.getState().account === account;
   await cache.restoration;
-  if (useOpenAccount.getState().account === account) {
+  await restoreStoredMe(queryClient, account.storage, isCurrentAccount);
+  if (isCurrentAccount()) {
     useOpenAccount.setState({ account: { ...account, isCacheRestored: true } });
   }
 }
@@ -44,7 +47,11 @@ export function useAccount(): { isLoading: boolean; storage: AccountStorage | nu
   const accountId = useSession((session) => session.accountId);
   const { account } = useOpenAccount();
 
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    void restoreSession();
+    // Follows a sign-in or sign-out in another browser tab.
+    return focusManager.subscribe(() => void restoreSession());
+  }, []);
   useEffect(() => void switchAccount(queryClient, accountId), [queryClient, accountId]);
 
   if (accountId === null)

@@ -19,6 +19,8 @@ const messagesByEndReason: Record<SessionEndReason, string | null> = {
   expired: 'Please sign in again. Your drafts are still on this device.',
   underage: describeRefusal('underage'),
   deleted: 'Your account has been deleted.',
+  'deletion-unconfirmed':
+    "We couldn't confirm the deletion. If your profile is still there when you sign in, delete it again.",
 };
 
 const styles = StyleSheet.create({

@@ -9,10 +9,10 @@ import { Composer } from './composer';
 import { useRecipient, type Recipient } from './use-recipient';
 
 /** Keeps a draft within reach when its recipient is gone, or is not in the cache while offline. */
-function createUnknownRecipient(id: string, isGone: boolean): Recipient {
+function createUnknownRecipient(id: string, isNotFound: boolean): Recipient {
   return {
     member: { id, displayName: 'a member', photoUrl: null, country: null, isFormer: false },
-    writingRefusal: isGone ? 'recipient_unavailable' : null,
+    writingRefusal: isNotFound ? 'recipient_unavailable' : null,
     waitUntil: null,
     awayUntil: null,
     firstLetterQuestion: '',
@@ -27,8 +27,8 @@ export function ComposerScreen() {
   }>();
   const areDraftsLoaded = useStore(useDraftStore().state, (state) => state.isLoaded);
   const { recipient, query } = useRecipient(memberId, connectionId);
-  const isGone = isRefusal(query.error, 'not_found');
-  const isRecipientExpected = useIsOnline() && !recipient && !isGone;
+  const isNotFound = isRefusal(query.error, 'not_found');
+  const isRecipientExpected = useIsOnline() && !recipient && !isNotFound;
 
   if (!areDraftsLoaded || isRecipientExpected) {
     return (
@@ -41,7 +41,7 @@ export function ComposerScreen() {
   return (
     <Composer
       key={memberId}
-      recipient={recipient ?? createUnknownRecipient(memberId, isGone)}
+      recipient={recipient ?? createUnknownRecipient(memberId, isNotFound)}
       postId={postId}
     />
   );

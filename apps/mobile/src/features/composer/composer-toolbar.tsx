@@ -80,7 +80,7 @@ export function ComposerToolbar({ editor, recipient, isDisabled, onInsert }: Com
           label="Ideas"
           glyph={Lightbulb}
           isDisabled={isDisabled}
-          onPress={() => (viewer.isPremium ? setOpenSheet('ideas') : openPaywall('ideas'))}
+          onPress={() => setOpenSheet('ideas')}
         />
       )}
       <Tool

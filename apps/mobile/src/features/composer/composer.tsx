@@ -1,11 +1,11 @@
 import { isRefusal } from '@penpal/contract';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { describeRefusal } from '../../api/error-messages';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { KeyboardScrollView } from '../../ui/keyboard';
+import { KeyboardScrollView, useKeyboardHeight } from '../../ui/keyboard';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen, ScreenFooter, ScreenHeader } from '../../ui/screen';
 import { layoutStyles, space, useIsWideLayout } from '../../ui/theme';
@@ -46,10 +46,13 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
   const hasResetStyle = useLapsedStyleReset(editor);
   useQuotedPost(editor, writingRefusal ? undefined : postId);
   const cursorIndexRef = useRef(Infinity);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+  // Between their letter and the keyboard, the draft needs all the room that is left.
+  const isToolbarHidden = useKeyboardHeight() > 0 && isPanelOpen;
   const isSideBySide = useIsWideLayout() && connectionId !== undefined;
   const canSend = useIsOnline() && !writingRefusal && draft.otherVersions.length === 0;
   // Someone who cannot write is told before they start, but can always reach text they wrote.
-  const hasSheet = !writingRefusal || draft.body !== '';
+  const isEditorVisible = !writingRefusal || draft.body !== '';
 
   function insertAtCursor(text: string) {
     const { body, cursorIndex } = insertText(draft.body, cursorIndexRef.current, text);
@@ -75,6 +78,8 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
       <View style={[layoutStyles.fill, isSideBySide && styles.sideBySide]}>
         {connectionId !== undefined && (
           <ReferencePanel
+            isOpen={isPanelOpen}
+            onOpenChange={setIsPanelOpen}
             connectionId={connectionId}
             penPal={member}
             tickedQuestions={draft.tickedQuestions}
@@ -87,7 +92,7 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
         >
           <RecipientNotices recipient={recipient} />
           {hasResetStyle && <Notice message={describeRefusal('premium_style')} />}
-          {hasSheet && (
+          {isEditorVisible && (
             <DraftSheet
               editor={editor}
               recipientName={member.displayName}
@@ -101,7 +106,7 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
         </KeyboardScrollView>
       </View>
 
-      {hasSheet && (
+      {isEditorVisible && (
         <ScreenFooter>
           <VersionChooser editor={editor} />
           {editor.hasSaveFailed && (
@@ -115,12 +120,14 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
               <ErrorNotice error={send.error} />
             )}
           <DraftStatus editor={editor} />
-          <ComposerToolbar
-            editor={editor}
-            recipient={member}
-            isDisabled={send.isPending}
-            onInsert={insertAtCursor}
-          />
+          {!isToolbarHidden && (
+            <ComposerToolbar
+              editor={editor}
+              recipient={member}
+              isDisabled={send.isPending}
+              onInsert={insertAtCursor}
+            />
+          )}
         </ScreenFooter>
       )}
 

@@ -1,20 +1,30 @@
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Disclosure } from '../../ui/disclosure';
+import { useKeyboardHeight } from '../../ui/keyboard';
 import { FixedBar } from '../../ui/text';
 import { createStyles, layoutStyles, space, useIsWideLayout } from '../../ui/theme';
 import { TheirLetters, type TheirLettersProps } from './their-letters';
 
+interface ReferencePanelProps extends TheirLettersProps {
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+/** The panel's share of the height above the keyboard. */
+const maxHeightShare = 0.42;
+
 const useStyles = createStyles((colors) => ({
   sidePanel: { flex: 0.85 },
-  topPanel: { maxHeight: '48%', borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
+  topPanel: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
   letters: { paddingBottom: space.lg },
 }));
 
 /** Their letters: beside the draft in the wide layout, and in a pull-down panel above it otherwise. */
-export function ReferencePanel(props: TheirLettersProps) {
+export function ReferencePanel({ isOpen, onOpenChange, ...props }: ReferencePanelProps) {
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  const visibleHeight =
+    useWindowDimensions().height - useSafeAreaInsets().top - useKeyboardHeight();
   const letters = (
     <ScrollView
       tabIndex={0}
@@ -27,13 +37,13 @@ export function ReferencePanel(props: TheirLettersProps) {
 
   if (useIsWideLayout()) return <View style={styles.sidePanel}>{letters}</View>;
   return (
-    <View style={styles.topPanel}>
+    <View style={[styles.topPanel, { maxHeight: maxHeightShare * visibleHeight }]}>
       {isOpen && letters}
       <FixedBar>
         <Disclosure
           label={isOpen ? 'Put their letter away' : 'Show their letter'}
           isOpen={isOpen}
-          onChange={setIsOpen}
+          onChange={onOpenChange}
         />
       </FixedBar>
     </View>

@@ -1,6 +1,7 @@
-import { endpoints, isRefusal, Refusal } from '@penpal/contract';
+import { isRefusal, limits } from '@penpal/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { assertValidText } from '../../api/assert-valid-text';
 import { callApi } from '../../api/call-api';
 import { invalidateEndpoints } from '../../api/queries';
 import { updateOwnMember } from '../accounts/use-me';
@@ -8,18 +9,13 @@ import type { DraftEditor } from '../drafts/use-draft-editor';
 import { cacheConnection, cacheSentLetter } from '../letters/letter-cache';
 import { openPaywall } from '../premium/open-paywall';
 
-function assertValidBody(body: string): void {
-  const message = endpoints.sendLetter.input.shape.body.safeParse(body).error?.issues[0]?.message;
-  if (message) throw new Refusal('invalid_input', { fieldErrors: { body: message } });
-}
-
 export function useSendLetter(editor: DraftEditor) {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({ shouldWarnIfPasted }: { shouldWarnIfPasted: boolean }) {
       const { id, recipientId, body, stationeryId, envelopeId } = await editor.saveDraft();
-      assertValidBody(body);
-      return callApi('sendLetter', {
+      assertValidText('body', body, limits.letterBody);
+      const result = await callApi('sendLetter', {
         id,
         recipientId,
         body,
@@ -27,12 +23,13 @@ export function useSendLetter(editor: DraftEditor) {
         envelopeId,
         shouldWarnIfPasted,
       });
+      return { ...result, sentBody: body };
     },
-    async onSuccess({ letter, connection, quota }) {
+    async onSuccess({ letter, connection, quota, sentBody }) {
       cacheSentLetter(queryClient, letter);
       cacheConnection(queryClient, connection);
       updateOwnMember(queryClient, { quota });
-      await editor.clearDraft();
+      await editor.clearSentDraft(sentBody);
     },
     onError(error) {
       if (isRefusal(error, 'id_conflict')) editor.changeDraft({ id: randomUUID() });

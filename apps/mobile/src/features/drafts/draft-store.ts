@@ -6,56 +6,59 @@ const keyPrefix = 'letter-draft/';
 
 interface DraftsState {
   isLoaded: boolean;
-  /** `useDraftSync` runs whenever this goes up. */
-  syncRequestCount: number;
   draftsByRecipientId: Record<string, LocalDraft | null>;
+  /** `useDraftSync` runs whenever this is replaced. */
+  syncRequest: { shouldPull: boolean } | null;
 }
 
 export type DraftStore = ReturnType<typeof createDraftStore>;
 
+/** Every operation starts from storage, not from memory, because another tab may have written. */
 function createDraftStore(storage: AccountStorage) {
   const state = createStore<DraftsState>(() => ({
     isLoaded: false,
-    syncRequestCount: 0,
     draftsByRecipientId: {},
+    syncRequest: null,
   }));
+  let lastOperation: Promise<unknown> = Promise.resolve();
 
-  async function loadDrafts() {
-    const drafts = await storage.readItems<LocalDraft>(keyPrefix);
-    const draftsByRecipientId = Object.fromEntries(
-      drafts.map((draft) => [draft.recipientId, draft]),
-    );
-    state.setState({ isLoaded: true, draftsByRecipientId });
+  function enqueueOperation<Result>(runOperation: () => Promise<Result>): Promise<Result> {
+    const operation = lastOperation.then(runOperation, runOperation);
+    lastOperation = operation;
+    return operation;
   }
 
-  let lastOperation: Promise<unknown> = loadDrafts();
+  function loadDrafts(): Promise<void> {
+    return enqueueOperation(async () => {
+      const drafts = await storage.readItems<LocalDraft>(keyPrefix);
+      const entries = drafts.map((draft) => [draft.recipientId, draft] as const);
+      state.setState({ isLoaded: true, draftsByRecipientId: Object.fromEntries(entries) });
+    });
+  }
 
-  /**
-   * Applies one change at a time. It starts from storage, not from memory, because another
-   * browser tab may have written since. Returning null from `applyChange` removes the draft.
-   */
-  function updateDraft<Result extends LocalDraft | null>(
+  /** Returning null from `applyChange` removes the draft. */
+  function updateDraft(
     recipientId: string,
-    applyChange: (draft: LocalDraft | null) => Result,
-  ): Promise<Result> {
-    const runUpdate = async () => {
+    applyChange: (draft: LocalDraft | null) => LocalDraft | null,
+  ): Promise<LocalDraft | null> {
+    return enqueueOperation(async () => {
       const draft = applyChange(await storage.readItem<LocalDraft>(keyPrefix + recipientId));
       await storage.writeItem(keyPrefix + recipientId, draft);
       state.setState(({ draftsByRecipientId }) => ({
         draftsByRecipientId: { ...draftsByRecipientId, [recipientId]: draft },
       }));
       return draft;
-    };
-    const operation = lastOperation.then(runUpdate, runUpdate);
-    lastOperation = operation;
-    return operation;
+    });
   }
 
-  function requestSync(): void {
-    state.setState(({ syncRequestCount }) => ({ syncRequestCount: syncRequestCount + 1 }));
-  }
-
-  return { state, updateDraft, requestSync };
+  return {
+    accountId: storage.accountId,
+    state,
+    loadDrafts,
+    updateDraft,
+    requestPush: () => state.setState({ syncRequest: { shouldPull: false } }),
+    requestSync: () => state.setState({ syncRequest: { shouldPull: true } }),
+  };
 }
 
 const storesByStorage = new WeakMap<AccountStorage, DraftStore>();

@@ -23,6 +23,8 @@ export interface LocalDraft extends DraftContent {
   revision: string;
   /** The server's revision that this draft builds on, or null if the server has none. */
   syncedRevision: string | null;
+  /** Revisions uploaded since then whose response never came. The server may hold any of them. */
+  pushedRevisions: string[];
   /** Bodies written elsewhere at the same time, kept until the writer chooses. */
   otherVersions: string[];
 }

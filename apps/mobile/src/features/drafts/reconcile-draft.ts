@@ -5,8 +5,15 @@ function adoptServerDraft(localDraft: LocalDraft | null, serverDraft: Draft): Lo
   return {
     ...serverDraft,
     syncedRevision: serverDraft.revision,
+    pushedRevisions: [],
     otherVersions: localDraft?.otherVersions ?? [],
   };
+}
+
+/** Finding its own upload on the server is no conflict for a draft: it builds on that upload. */
+function acknowledgePush(localDraft: LocalDraft | null, serverDraft: Draft): LocalDraft | null {
+  if (!localDraft?.pushedRevisions.includes(serverDraft.revision)) return localDraft;
+  return { ...localDraft, syncedRevision: serverDraft.revision, pushedRevisions: [] };
 }
 
 function mergeDrafts(
@@ -34,7 +41,7 @@ export function reconcileDraft(
   serverDraft: Draft,
   unusedId: string,
 ): LocalDraft | null {
-  const draft = mergeDrafts(localDraft, serverDraft, unusedId);
+  const draft = mergeDrafts(acknowledgePush(localDraft, serverDraft), serverDraft, unusedId);
   const isFinished =
     draft.body === '' && draft.otherVersions.length === 0 && !hasUnsyncedChange(draft);
   return isFinished ? null : draft;

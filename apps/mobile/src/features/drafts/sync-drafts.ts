@@ -1,4 +1,4 @@
-import { isRefusal, type Draft } from '@penpal/contract';
+import { isRefusal } from '@penpal/contract';
 import { randomUUID } from 'expo-crypto';
 import { callApi } from '../../api/call-api';
 import { fetchAllItems } from '../../api/queries';
@@ -6,54 +6,65 @@ import { hasUnsyncedChange, type LocalDraft } from './draft';
 import { listDrafts, type DraftStore } from './draft-store';
 import { reconcileDraft } from './reconcile-draft';
 
-async function pushDraft(store: DraftStore, pushedDraft: LocalDraft, onFoundSent: () => void) {
-  const { draft: serverDraft, isSent } = await callApi('saveDraft', {
-    ...pushedDraft,
-    baseRevision: pushedDraft.syncedRevision,
-  });
+/** Called for a draft that turns out to have been sent without this device knowing. */
+export type OnFoundSent = () => void;
 
-  const isAccepted = serverDraft.revision === pushedDraft.revision;
-  await store.updateDraft(pushedDraft.recipientId, (storedDraft) => {
-    let draft = storedDraft;
-    if (draft && isAccepted) {
-      draft = { ...draft, syncedRevision: serverDraft.revision };
-    }
-    if (isSent && draft?.body === pushedDraft.body) {
-      draft = { ...draft, id: randomUUID(), body: '' };
-      onFoundSent();
-    }
-    return reconcileDraft(draft, serverDraft, randomUUID());
-  });
-  // The draft now builds on the server's revision, so it can be pushed again.
-  if (!isAccepted) store.requestSync();
-}
-
-function shouldPushDraft(draft: LocalDraft, serverDrafts: Draft[]): boolean {
-  // The server keeps its version until the writer has chosen.
-  if (draft.otherVersions.length > 0) return false;
-  // Only a style or a tick has been chosen so far.
-  if (draft.body === '' && draft.syncedRevision === null) return false;
-  // An unlisted draft is pushed, not dropped: the response tells whether it was sent or discarded.
-  return (
-    hasUnsyncedChange(draft) ||
-    !serverDrafts.some(({ recipientId }) => recipientId === draft.recipientId)
+async function pushDraft(store: DraftStore, recipientId: string, onFoundSent: OnFoundSent) {
+  const pushedDraft = await store.updateDraft(
+    recipientId,
+    (draft) =>
+      draft && {
+        ...draft,
+        pushedRevisions: [...new Set([...draft.pushedRevisions, draft.revision])],
+      },
   );
+  if (!pushedDraft) return;
+  const input = { ...pushedDraft, baseRevision: pushedDraft.syncedRevision };
+  const { draft: serverDraft, isSent } = await callApi('saveDraft', input, store.accountId);
+
+  await store.updateDraft(recipientId, (draft) => {
+    if (!isSent || draft?.body !== pushedDraft.body)
+      return reconcileDraft(draft, serverDraft, randomUUID());
+    onFoundSent();
+    return reconcileDraft({ ...draft, id: randomUUID(), body: '' }, serverDraft, randomUUID());
+  });
+  // After a conflict the draft builds on the server's revision, so it can be pushed again.
+  if (serverDraft.revision !== pushedDraft.revision) store.requestPush();
 }
 
-/** Pulls, then pushes. Calls `onFoundSent` for a draft that was sent without this device knowing. */
-export async function syncDrafts(store: DraftStore, onFoundSent: () => void): Promise<void> {
-  const serverDrafts = await fetchAllItems((cursor) => callApi('listDrafts', { cursor }));
+function canPushDraft(draft: LocalDraft): boolean {
+  const isKnownToServer = draft.syncedRevision !== null || draft.pushedRevisions.length > 0;
+  // The server keeps its own version until the writer has chosen one.
+  return draft.otherVersions.length === 0 && (draft.body !== '' || isKnownToServer);
+}
+
+async function pushDrafts(
+  store: DraftStore,
+  shouldPush: (draft: LocalDraft) => boolean,
+  onFoundSent: OnFoundSent,
+): Promise<void> {
+  for (const draft of listDrafts(store.state.getState()).filter(canPushDraft).filter(shouldPush)) {
+    await pushDraft(store, draft.recipientId, onFoundSent).catch((error: unknown) => {
+      // A draft that the server cannot hold stays on this device, and must not hold up the others.
+      if (!isRefusal(error, 'invalid_input', 'body_too_large', 'draft_limit')) throw error;
+    });
+  }
+}
+
+export function pushChangedDrafts(store: DraftStore, onFoundSent: OnFoundSent): Promise<void> {
+  return pushDrafts(store, hasUnsyncedChange, onFoundSent);
+}
+
+export async function pullDrafts(store: DraftStore, onFoundSent: OnFoundSent): Promise<void> {
+  const serverDrafts = await fetchAllItems((cursor) =>
+    callApi('listDrafts', { cursor }, store.accountId),
+  );
   for (const serverDraft of serverDrafts) {
     await store.updateDraft(serverDraft.recipientId, (draft) =>
       reconcileDraft(draft, serverDraft, randomUUID()),
     );
   }
-
-  for (const draft of listDrafts(store.state.getState())) {
-    if (!shouldPushDraft(draft, serverDrafts)) continue;
-    await pushDraft(store, draft, onFoundSent).catch((error: unknown) => {
-      // A draft that the server cannot hold stays on this device, and must not hold up the others.
-      if (!isRefusal(error, 'invalid_input', 'body_too_large', 'draft_limit')) throw error;
-    });
-  }
+  // An unlisted draft is pushed, not dropped: the response tells whether it was sent or discarded.
+  const listedIds = serverDrafts.map((draft) => draft.recipientId);
+  await pushDrafts(store, (draft) => !listedIds.includes(draft.recipientId), onFoundSent);
 }

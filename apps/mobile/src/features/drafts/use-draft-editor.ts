@@ -23,6 +23,7 @@ function createDraft(recipientId: string): LocalDraft {
     recipientId,
     revision: randomUUID(),
     syncedRevision: null,
+    pushedRevisions: [],
     otherVersions: [],
   };
 }
@@ -34,8 +35,10 @@ function createDraftEditor(store: DraftStore, recipientId: string) {
     hasSaveFailed: false,
   }));
 
+  const getStoredDraft = () => store.state.getState().draftsByRecipientId[recipientId];
+
   function changeDraft(changes: DraftChanges): void {
-    const storedBody = store.state.getState().draftsByRecipientId[recipientId]?.body ?? '';
+    const storedBody = getStoredDraft()?.body ?? '';
     state.setState(({ unsavedChanges, baseBody }) => ({
       unsavedChanges: { ...unsavedChanges, ...changes },
       baseBody: unsavedChanges ? baseBody : storedBody,
@@ -45,7 +48,7 @@ function createDraftEditor(store: DraftStore, recipientId: string) {
   /** Resolves to the draft as it now stands, also if the device could not store it. */
   async function saveDraft(): Promise<LocalDraft> {
     const { unsavedChanges, baseBody } = state.getState();
-    let draft = store.state.getState().draftsByRecipientId[recipientId] ?? createDraft(recipientId);
+    let draft = getStoredDraft() ?? createDraft(recipientId);
     if (!unsavedChanges) return draft;
 
     try {
@@ -71,7 +74,7 @@ function createDraftEditor(store: DraftStore, recipientId: string) {
       baseBody: draft.body,
       hasSaveFailed: false,
     }));
-    store.requestSync();
+    store.requestPush();
     return draft;
   }
 
@@ -81,7 +84,15 @@ function createDraftEditor(store: DraftStore, recipientId: string) {
     await saveDraft();
   }
 
-  return { state, changeDraft, saveDraft, clearDraft };
+  /** Text that reached the draft while `sentBody` was being sent stays, under a new id. */
+  async function clearSentDraft(sentBody: string): Promise<void> {
+    const body = state.getState().unsavedChanges?.body ?? getStoredDraft()?.body;
+    if (body === sentBody) return clearDraft();
+    changeDraft({ id: randomUUID() });
+    await saveDraft();
+  }
+
+  return { state, changeDraft, saveDraft, clearDraft, clearSentDraft };
 }
 
 export function useDraftEditor(recipientId: string) {

@@ -2,40 +2,50 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { useEffect } from 'react';
 import { showToast } from '../../ui/toast';
 import { useDraftStore, type DraftStore } from './draft-store';
-import { syncDrafts } from './sync-drafts';
+import { pullDrafts, pushChangedDrafts, type OnFoundSent } from './sync-drafts';
 
 const syncIntervalMs = 60_000;
 
 /** Syncs whenever there is cause to, one run at a time. Returns a function that stops it. */
-function startDraftSync(store: DraftStore, onFoundSent: () => void): () => void {
+function startDraftSync(store: DraftStore, onFoundSent: OnFoundSent): () => void {
   let isRunning = false;
-  let isDue = false;
+  let isPushDue = false;
+  let isPullDue = false;
 
-  async function runSync() {
-    isDue = true;
-    if (isRunning) return;
+  async function syncDrafts(shouldPull: boolean) {
+    if (shouldPull) await store.loadDrafts();
+    if (!onlineManager.isOnline()) return;
+    await pushChangedDrafts(store, onFoundSent);
+    if (shouldPull) await pullDrafts(store, onFoundSent);
+  }
+
+  async function runDueSyncs() {
     isRunning = true;
-    while (isDue && onlineManager.isOnline()) {
-      isDue = false;
+    while (isPushDue) {
+      const shouldPull = isPullDue;
+      isPushDue = false;
+      isPullDue = false;
       // After a failure the drafts are still marked unsynced, so the next run retries them.
-      await syncDrafts(store, onFoundSent).catch(() => undefined);
+      await syncDrafts(shouldPull).catch(() => undefined);
     }
     isRunning = false;
   }
 
-  const scheduleSync = () => void runSync();
-  const timer = setInterval(() => focusManager.isFocused() && scheduleSync(), syncIntervalMs);
+  const timer = setInterval(() => focusManager.isFocused() && store.requestSync(), syncIntervalMs);
   const unsubscribeFunctions = [
-    onlineManager.subscribe(scheduleSync),
-    focusManager.subscribe(scheduleSync),
-    store.state.subscribe((state, previousState) => {
-      if (state.syncRequestCount !== previousState.syncRequestCount) scheduleSync();
+    onlineManager.subscribe(store.requestSync),
+    focusManager.subscribe(store.requestSync),
+    store.state.subscribe(({ syncRequest }, previousState) => {
+      if (!syncRequest || syncRequest === previousState.syncRequest) return;
+      isPushDue = true;
+      isPullDue ||= syncRequest.shouldPull;
+      if (!isRunning) void runDueSyncs();
     }),
   ];
-  scheduleSync();
+  store.requestSync();
 
   return () => {
-    isDue = false;
+    isPushDue = false;
     clearInterval(timer);
     for (const unsubscribe of unsubscribeFunctions) unsubscribe();
   };

@@ -1,6 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
-import { useApiQuery } from '../../api/queries';
+import { listCachedPages, useApiQuery } from '../../api/queries';
 import { EmptyState } from '../../ui/empty-state';
 import { Card } from '../../ui/layout';
 import { List } from '../../ui/list';
@@ -12,8 +13,16 @@ import type { LocalDraft } from '../drafts/draft';
 import { useDraftStore, useDraftsWithText } from '../drafts/draft-store';
 
 function DraftCard({ draft }: { draft: LocalDraft }) {
-  const recipient = useApiQuery('getMember', { id: draft.recipientId }).data;
-  const params = { memberId: draft.recipientId, connectionId: recipient?.connection?.id };
+  const connection = listCachedPages(useQueryClient(), 'readThread')
+    .map((page) => page.connection)
+    .find(({ member, state }) => member.id === draft.recipientId && state === 'accepted');
+  const profile = useApiQuery(
+    'getMember',
+    { id: draft.recipientId },
+    { enabled: !connection },
+  ).data;
+  const recipient = connection?.member ?? profile;
+  const params = { memberId: draft.recipientId, connectionId: connection?.id };
   return (
     <Touchable role="link" onPress={() => router.push({ pathname: '/write/[memberId]', params })}>
       <Card gap="xs">

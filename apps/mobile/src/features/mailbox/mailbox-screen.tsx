@@ -5,6 +5,7 @@ import {
   usePathname,
 } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { createStyles, useIsWideLayout } from '../../ui/theme';
@@ -18,6 +19,7 @@ const useStyles = createStyles((colors) => ({
     borderRightWidth: 1,
     borderColor: colors.rule,
   },
+  hidden: { display: 'none' },
   placeholder: { flex: 1, justifyContent: 'center', backgroundColor: colors.desk },
 }));
 
@@ -25,10 +27,12 @@ const useStyles = createStyles((colors) => ({
 export function MailboxSidePane() {
   const styles = useStyles();
   const { segment, id } = useGlobalSearchParams<{ segment?: string; id?: string }>();
-  if (!/^\/(mailbox|letters)/.test(usePathname())) return null;
+  const isVisible = /^\/(mailbox|letters)/.test(usePathname());
+  const [lastSegment, setLastSegment] = useState(segment);
+  if (isVisible && segment !== lastSegment) setLastSegment(segment);
   return (
-    <View style={styles.sidePane}>
-      <MailboxPane segmentParameter={segment} selectedConnectionId={id} isVisible />
+    <View style={[styles.sidePane, !isVisible && styles.hidden]}>
+      <MailboxPane segmentParameter={lastSegment} selectedConnectionId={id} isVisible={isVisible} />
     </View>
   );
 }

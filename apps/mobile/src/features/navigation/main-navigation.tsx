@@ -51,10 +51,11 @@ function useDestinations() {
   const pathname = usePathname().replace(/^\/(letters|notes|search|drafts)/, '/mailbox');
   // From a screen above the tabs, `navigate` would push a second copy of them.
   const openTab = useSegments().includes('(tabs)') ? router.navigate : router.dismissTo;
-  const { totalCount } = useMailboxBadges();
+  const { totalCount, requestCount } = useMailboxBadges();
   return destinations.map((destination) => {
     const isCurrent = pathname.startsWith(destination.href);
     const badgeCount = destination.href === '/mailbox' ? totalCount : 0;
+    const hasOnlyRequests = badgeCount > 0 && badgeCount === requestCount;
     return {
       ...destination,
       isCurrent,
@@ -64,7 +65,7 @@ function useDestinations() {
         role: 'tab' as const,
         'aria-label': appendBadgeCount(destination.label, badgeCount),
         'aria-selected': isCurrent,
-        onPress: () => openTab(destination.href),
+        onPress: () => openTab(hasOnlyRequests ? '/mailbox?segment=requests' : destination.href),
       },
     };
   });

@@ -15,6 +15,7 @@ import { UiProvider } from '../../ui/ui-provider';
 import { useAppFonts } from '../../ui/use-app-fonts';
 import { useAccount } from '../accounts/use-account';
 import { OwnMemberContext } from '../accounts/use-me';
+import { useStoredMe } from '../accounts/use-stored-me';
 import { RootNavigator } from './root-navigator';
 import { getStage, StageContext } from './stage';
 
@@ -30,6 +31,7 @@ function AccountProvider({
 }) {
   const query = useApiQuery('getMe', {}, { enabled: storage !== null });
   const me = storage ? query.data : undefined;
+  useStoredMe(storage, me);
   useRefetchAt(query, me?.member?.quota.resetsAt);
 
   if (storage && !me) return <QueryPlaceholder query={query} />;

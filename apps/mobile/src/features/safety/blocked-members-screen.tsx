@@ -70,14 +70,14 @@ function UnblockSheet({ block, onClose }: { block: Block; onClose: () => void })
 
 export function BlockedMembersScreen() {
   const query = useApiPages('listBlocks', {});
-  const [blockToLift, setBlockToLift] = useState<Block | null>(null);
+  const [blockToRemove, setBlockToRemove] = useState<Block | null>(null);
   return (
     <Screen>
       <ScreenHeader title="Blocked members" backHref="/settings" />
       <PagedList
         query={query}
         estimatedItemSize={148}
-        renderItem={(block) => <BlockCard block={block} onUnblock={setBlockToLift} />}
+        renderItem={(block) => <BlockCard block={block} onUnblock={setBlockToRemove} />}
         emptyState={
           <EmptyState
             glyph={Ban}
@@ -86,7 +86,9 @@ export function BlockedMembersScreen() {
           />
         }
       />
-      {blockToLift && <UnblockSheet block={blockToLift} onClose={() => setBlockToLift(null)} />}
+      {blockToRemove && (
+        <UnblockSheet block={blockToRemove} onClose={() => setBlockToRemove(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
-import { updateCachedPages, updateCachedResponses } from '../../api/queries';
+import { listCachedPages } from '../../api/queries';
+import { filterCachedLists } from './filter-cached-lists';
 
 function mentionsMember(query: Query, memberId: string): boolean {
   return JSON.stringify([query.queryKey, query.state.data]).includes(memberId);
@@ -10,19 +11,10 @@ export async function removeMemberFromCache(queryClient: QueryClient, memberId: 
   // A response to a request from before the block would bring the member back.
   await queryClient.cancelQueries();
 
-  // Lists are filtered, so that they keep their scroll position and stay readable offline.
-  updateCachedPages(queryClient, 'listPosts', {}, (page) => ({
-    ...page,
-    items: page.items.filter((post) => post.author.id !== memberId),
-  }));
-  updateCachedPages(queryClient, 'listMailbox', {}, (page) => ({
-    ...page,
-    items: page.items.filter((connection) => connection.member.id !== memberId),
-  }));
-  updateCachedResponses(queryClient, 'listPicks', {}, (picks) => ({
-    ...picks,
-    items: picks.items.filter((pick) => pick.id !== memberId),
-  }));
+  const connections = listCachedPages(queryClient, 'listMailbox')
+    .flatMap((page) => page.items)
+    .filter((connection) => connection.member.id === memberId);
+  filterCachedLists(queryClient, [memberId, ...connections.map(({ id }) => id)]);
 
   for (const query of queryClient.getQueryCache().getAll()) {
     if (mentionsMember(query, memberId)) query.reset();

@@ -1,3 +1,4 @@
+import { router, usePathname } from 'expo-router';
 import { useEffect, type ComponentProps } from 'react';
 import { create } from 'zustand';
 import { SafetySheet } from './safety-sheet';
@@ -18,5 +19,12 @@ function closeSafetySheet(): void {
 export function SafetySheetHost() {
   const { request } = useSafetySheet();
   useEffect(() => closeSafetySheet, []);
-  return request && <SafetySheet {...request} onClose={closeSafetySheet} />;
+  // A block leaves a thread or a composer nothing to show.
+  const isInCorrespondence = /^\/(letters|write)\//.test(usePathname());
+  const leaveCorrespondence = isInCorrespondence ? () => router.dismissTo('/mailbox') : undefined;
+  return (
+    request && (
+      <SafetySheet onBlocked={leaveCorrespondence} {...request} onClose={closeSafetySheet} />
+    )
+  );
 }

@@ -1,12 +1,8 @@
 import { maxVisibilityCheckIds } from '@penpal/contract';
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { callApi } from '../../api/call-api';
-import {
-  listCachedPages,
-  listCachedResponses,
-  updateCachedPages,
-  updateCachedResponses,
-} from '../../api/queries';
+import { listCachedPages, listCachedResponses } from '../../api/queries';
+import { filterCachedLists } from './filter-cached-lists';
 
 const checkIntervalMs = 5 * 60 * 1000;
 
@@ -30,19 +26,7 @@ async function removeHiddenContent(queryClient: QueryClient): Promise<null> {
 
   const { ids } = await callApi('findHiddenIds', { memberIds, connectionIds });
   if (ids.length === 0) return null;
-  const isVisible = ({ id }: { id: string }) => !ids.includes(id);
-  updateCachedResponses(queryClient, 'listPicks', {}, (picks) => ({
-    ...picks,
-    items: picks.items.filter(isVisible),
-  }));
-  updateCachedPages(queryClient, 'listMailbox', {}, (page) => ({
-    ...page,
-    items: page.items.filter(isVisible),
-  }));
-  updateCachedPages(queryClient, 'listPosts', {}, (page) => ({
-    ...page,
-    items: page.items.filter((post) => isVisible(post.author)),
-  }));
+  filterCachedLists(queryClient, ids);
   // What is left is each query about one hidden member or connection.
   void queryClient.resetQueries({
     predicate: ({ queryKey }) => ids.some((id) => JSON.stringify(queryKey).includes(id)),

@@ -1,17 +1,15 @@
 import { formerMemberName } from '@penpal/contract';
-import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { useLeaveAccount } from '../accounts/use-leave-account';
+import { useLeaveMutation } from '../accounts/use-leave-account';
 import { useOwnMember } from '../accounts/use-me';
 import { openSubscriptionManagement } from '../premium/subscription-rows';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const hasSubscribed = useOwnMember().premiumUntil !== null;
-  const leaveAccount = useLeaveAccount();
-  const deletion = useApiMutation('deleteAccount', { onSuccess: () => leaveAccount('deleted') });
+  const deletion = useLeaveMutation('deleteAccount');
   return (
     <ConfirmSheet
       title="Delete your account?"

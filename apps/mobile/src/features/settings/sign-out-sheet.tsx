@@ -1,15 +1,17 @@
+import { useEffect } from 'react';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Notice } from '../../ui/notice';
-import { useSignOut } from '../accounts/sign-out-button';
+import { useLeaveMutation } from '../accounts/use-leave-account';
+import { useDeviceDraftCount } from '../drafts/device-draft';
 import { hasUnsyncedChange } from '../drafts/draft';
-import { useDraftsWithText } from '../drafts/draft-store';
-import { useStoredPostDraft } from '../square/post-draft';
+import { useDraftStore, useDraftsWithText } from '../drafts/draft-store';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
-  const signOut = useSignOut();
+  const signOut = useLeaveMutation('signOut');
+  const { loadDrafts } = useDraftStore();
+  useEffect(() => void loadDrafts(), [loadDrafts]);
   const letterDraftCount = useDraftsWithText().filter(hasUnsyncedChange).length;
-  const postDraftCount = useStoredPostDraft() ? 1 : 0;
-  const unsyncedDraftCount = letterDraftCount + postDraftCount;
+  const unsyncedDraftCount = letterDraftCount + useDeviceDraftCount();
   const subject =
     unsyncedDraftCount === 1 ? 'One draft exists' : `${unsyncedDraftCount} drafts exist`;
   return (

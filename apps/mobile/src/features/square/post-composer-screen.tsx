@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { InterestsField } from '../members/interests-field';
-import { usePostDraftEditor, useStoredPostDraft, type PostDraft } from './post-draft';
+import { usePostDraftEditor, type PostDraftEditor } from './post-draft';
 import { useCreatePost } from './use-create-post';
 
 function returnToSquare() {
@@ -21,8 +21,7 @@ function returnToSquare() {
   goBack('/square');
 }
 
-function PostComposer({ storedDraft }: { storedDraft: PostDraft | null }) {
-  const editor = usePostDraftEditor(storedDraft);
+function PostComposer({ editor }: { editor: PostDraftEditor }) {
   const creation = useCreatePost(editor);
   const isOnline = useIsOnline();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -109,6 +108,6 @@ function PostComposer({ storedDraft }: { storedDraft: PostDraft | null }) {
 }
 
 export function PostComposerScreen() {
-  const storedDraft = useStoredPostDraft();
-  return <Screen>{storedDraft !== undefined && <PostComposer storedDraft={storedDraft} />}</Screen>;
+  const editor = usePostDraftEditor();
+  return <Screen>{editor.isLoaded && <PostComposer editor={editor} />}</Screen>;
 }

@@ -9,7 +9,6 @@ import { useApiPages } from '../../api/queries';
 import { Button, IconButton } from '../../ui/button';
 import { getInterestName } from '../../ui/catalogue-names';
 import { EmptyState } from '../../ui/empty-state';
-import { ErrorNotice } from '../../ui/notice';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
@@ -79,7 +78,6 @@ function SquareFeed() {
           // A new key starts the list at its top.
           key={`${interest}/${refreshCount}`}
           query={query}
-          header={query.isRefetchError && isOnline && <ErrorNotice error={query.error} />}
           emptyState={<NoPosts interest={interest} />}
           footer={
             Boolean(query.data?.pages[0]?.items.length) && (

@@ -1,7 +1,8 @@
-import { isRefusal, postInputSchema, Refusal } from '@penpal/contract';
+import { isRefusal, limits } from '@penpal/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { assertValidText } from '../../api/assert-valid-text';
 import { callApi } from '../../api/call-api';
 import { invalidateEndpoints } from '../../api/queries';
 import { cacheNewPost } from './post-cache';
@@ -9,17 +10,12 @@ import type { PostDraftEditor } from './post-draft';
 
 export const useLastCreatedPostId = create<string | null>(() => null);
 
-function assertValidText(text: string): void {
-  const message = postInputSchema.shape.text.safeParse(text).error?.issues[0]?.message;
-  if (message) throw new Refusal('invalid_input', { fieldErrors: { text: message } });
-}
-
 /** Publishes the editor's draft. Only the server's confirmation clears the draft. */
 export function useCreatePost(editor: PostDraftEditor) {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn() {
-      assertValidText(editor.draft.text);
+      assertValidText('text', editor.draft.text, limits.postText);
       await editor.saveDraft();
       return callApi('createPost', editor.draft);
     },

@@ -1,7 +1,6 @@
 import { limits } from '@penpal/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { describeError } from '../../api/error-messages';
 import { updateCachedResponses, useApiMutation, useApiQuery } from '../../api/queries';
 import { Button } from '../../ui/button';
@@ -9,32 +8,34 @@ import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { goBack, Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
-import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard';
 
 export function NoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const query = useApiQuery('getNote', { id });
-  const [editedText, setEditedText] = useState<string>();
-  const text = editedText ?? query.data?.text;
+  const editor = useDeviceDraft<string>(`note/${id}`);
+  const text = editor.isLoaded ? (editor.draft ?? query.data?.text) : undefined;
   const saveNote = useApiMutation('saveNote', {
-    onSuccess: (note) => updateCachedResponses(queryClient, 'getNote', { id }, () => note),
+    async onSuccess(note) {
+      updateCachedResponses(queryClient, 'getNote', { id }, () => note);
+      await editor.clearDraft();
+      showToast('Your note is saved.');
+    },
   });
-  // In an effect, so that the guard below is already off when the screen closes.
-  useEffect(() => {
-    if (!saveNote.isSuccess) return;
-    showToast('Your note is saved.');
-    goBack(`/letters/${id}`);
-  }, [saveNote.isSuccess, id]);
+  const closeScreen = () => goBack(`/letters/${id}`);
 
   return (
     <Screen>
-      <ScreenHeader title="Private note" backHref={`/letters/${id}`}>
+      <ScreenHeader
+        title="Private note"
+        subtitle={editor.draft === null ? undefined : 'Not saved yet'}
+        backHref={`/letters/${id}`}
+      >
         {text !== undefined && (
           <Button
             label="Save"
             isBusy={saveNote.isPending}
-            onPress={() => saveNote.mutate({ id, text })}
+            onPress={() => saveNote.mutate({ id, text }, { onSuccess: closeScreen })}
           />
         )}
       </ScreenHeader>
@@ -50,12 +51,11 @@ export function NoteScreen() {
             readOnly={saveNote.isPending}
             lengthRange={limits.privateNote}
             value={text}
-            onChangeText={setEditedText}
+            onChangeText={editor.setDraft}
             error={saveNote.error ? describeError(saveNote.error) : undefined}
           />
         )}
       </ScreenBody>
-      <UnsavedChangesGuard hasChanges={text !== query.data?.text && !saveNote.isSuccess} />
     </Screen>
   );
 }

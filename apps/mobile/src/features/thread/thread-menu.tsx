@@ -15,15 +15,20 @@ import { ErrorNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { useExportBook } from '../book/use-export-book';
 import { paceDescriptions } from '../letters/paces';
-import { SafetySheet } from '../safety/safety-sheet';
+import { openSafetySheet } from '../safety/safety-sheet-host';
 import { FarewellSheet } from './farewell-sheet';
 import { PaceSheet } from './pace-sheet';
 
 export function ThreadMenu({ connection }: { connection: Connection }) {
   const { id, member, actions } = connection;
-  const [openSheet, setOpenSheet] = useState<'menu' | 'pace' | 'farewell' | 'safety' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'pace' | 'farewell' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const exportBook = useExportBook();
+
+  function reportMember() {
+    closeSheet();
+    openSafetySheet({ member, target: { type: 'user', id: member.id } });
+  }
 
   function openScreen(href: string) {
     closeSheet();
@@ -70,26 +75,13 @@ export function ThreadMenu({ connection }: { connection: Connection }) {
                 onPress={() => setOpenSheet('farewell')}
               />
             )}
-            <ListRow
-              label="Report or block"
-              glyph={Flag}
-              isDanger
-              onPress={() => setOpenSheet('safety')}
-            />
+            <ListRow label="Report or block" glyph={Flag} isDanger onPress={reportMember} />
           </View>
           <ErrorNotice error={exportBook.error} />
         </Sheet>
       )}
       {openSheet === 'pace' && <PaceSheet connection={connection} onClose={closeSheet} />}
       {openSheet === 'farewell' && <FarewellSheet connection={connection} onClose={closeSheet} />}
-      {openSheet === 'safety' && (
-        <SafetySheet
-          member={member}
-          target={{ type: 'user', id: member.id }}
-          onBlocked={() => router.dismissTo('/mailbox')}
-          onClose={closeSheet}
-        />
-      )}
     </>
   );
 }

@@ -1,18 +1,18 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useApiPages } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { getCountryName } from '../../ui/catalogue-names';
 import { PagedList } from '../../ui/list';
-import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { LetterView } from '../letters/letter-view';
 import { ThreadFooter } from './thread-footer';
 import { ThreadMenu } from './thread-menu';
 import { ThreadNotices } from './thread-notices';
+import { ThreadPlaceholder } from './thread-placeholder';
 
 /** A search result sets everything besides `id`. */
 type ThreadParameters = { id: string } & Partial<
@@ -42,14 +42,9 @@ export function ThreadScreen() {
   }
 
   const connection = query.data?.pages[0]?.connection;
-  if (!connection) {
-    return (
-      <Screen>
-        <ScreenHeader title="Letters" backHref="/mailbox" />
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
-  }
+  const [lastSeenMember, setLastSeenMember] = useState(connection?.member);
+  if (connection && connection.member !== lastSeenMember) setLastSeenMember(connection.member);
+  if (!connection) return <ThreadPlaceholder query={query} lastSeenMember={lastSeenMember} />;
 
   const { member } = connection;
   const passage = { start: Number(matchStart), end: Number(matchEnd), onLayout: scrollToPassage };

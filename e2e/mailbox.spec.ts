@@ -1,0 +1,73 @@
+import {
+  connectMembers,
+  createMembers,
+  createRequest,
+  expect,
+  sendLetter,
+  test,
+} from './support/fixtures';
+import { createAdaAndBen } from './support/pen-pals';
+import { getButton, laptopViewport, openTab, pressButton } from './support/steps';
+
+test('the Mailbox tab opens Requests when only requests are new', async ({ openApp, server }) => {
+  const { recipient } = await createRequest(server);
+  const page = await openApp(recipient);
+
+  await openTab(page, 'Mailbox, 1 new');
+
+  await expect(getButton(page, 'Accept')).toBeVisible();
+});
+
+test('thirty requests are declined with one tap each', async ({ openApp, server }) => {
+  const [member, ...senders] = await createMembers(server, 31);
+  for (const sender of senders) await sendLetter(sender, member);
+  const page = await openApp(member, '/mailbox?segment=requests');
+
+  for (const { displayName } of senders.reverse()) {
+    const request = page.getByRole('link', { name: `${displayName} Portugal` });
+    await pressButton(request.locator('..'), 'Decline');
+    await expect(request).toBeHidden();
+  }
+
+  await expect(page.getByText('No requests')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Mailbox', exact: true })).toBeVisible();
+});
+
+for (const viewport of [{ width: 390, height: 844 }, laptopViewport]) {
+  test(`the mailbox keeps its scroll position at ${viewport.width} px`, async ({
+    openApp,
+    server,
+  }) => {
+    const [member, ...penPals] = await createMembers(server, 13);
+    for (const penPal of penPals) await connectMembers(penPal, member);
+    const page = await openApp(member, '/mailbox', { viewport });
+    const oldestRow = page.getByRole('link', { name: `${penPals[0].displayName} Portugal` });
+    await page.getByRole('link').first().hover();
+    await page.mouse.wheel(0, 5000);
+    await oldestRow.click();
+
+    await pressButton(page, 'Reply');
+    await pressButton(page, 'Back');
+    await expect(getButton(page, 'Reply')).toBeVisible();
+    await pressButton(page, 'Back');
+
+    await expect(oldestRow).toBeInViewport();
+  });
+}
+
+test('a member who blocks the reader can still be reported from the open thread', async ({
+  openApp,
+  server,
+}) => {
+  const { ada, ben } = await createAdaAndBen(server);
+  const page = await openApp(ada, '/mailbox');
+  await page.getByRole('link', { name: 'Ben' }).click();
+  await expect(getButton(page, 'Reply')).toBeVisible();
+  await ben.call('blockMember', { memberId: ada.id });
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText("This isn't available any more.")).toBeVisible();
+
+  await pressButton(page, 'Report or block');
+
+  await expect(getButton(page, /^Report Ben/)).toBeVisible();
+});

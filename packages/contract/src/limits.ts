@@ -37,6 +37,8 @@ export const limits = {
   signInMailsPerAddress: { count: 5, seconds: 15 * 60 },
   signInMailsPerIpAddress: { count: 200, seconds: 60 * 60 },
   sends: { count: 20, seconds: 60 },
+  /** Profile saves, photo uploads and attempts to post, which each cost screening or decoding. */
+  edits: { count: 40, seconds: 60 },
   posts: { count: 30, seconds: 24 * 60 * 60 },
   reports: { count: 20, seconds: 24 * 60 * 60 },
 } as const;

@@ -45,6 +45,7 @@ export const refusalKinds = {
   draft_limit: 'conflict',
   quota_exceeded: 'payment_required',
   send_rate_limit: 'rate_limited',
+  edit_rate_limit: 'rate_limited',
   post_limit: 'rate_limited',
 
   report_limit: 'rate_limited',

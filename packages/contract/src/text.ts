@@ -9,6 +9,12 @@ const visibleCharacterPattern =
 // With the u flag, \p{Cs} matches only surrogates that have no partner.
 const unstorableCharacterPattern = /[\0\p{Cs}]/u;
 
+// Unicode's stream-safe limit is 30. Normalising a longer run of marks takes quadratic time.
+const markRunPattern = /(?:\p{M}|\uFF9E|\uFF9F){31}/u;
+
+/** Bounds padding and oversized graphemes. The longest emoji has 15 UTF-16 code units. */
+const maxCodeUnitsPerCharacter = 16;
+
 export interface LengthRange {
   min: number;
   max: number;
@@ -26,6 +32,10 @@ export const storableTextSchema = z
   .refine((text) => !unstorableCharacterPattern.test(text), {
     error: 'This text holds a broken or null character. Delete it, or paste the text again.',
     abort: true,
+  })
+  .refine((text) => !markRunPattern.test(text), {
+    error: 'One letter here has more than 30 accents on it. Remove some.',
+    abort: true,
   });
 
 /** Validates the length of a member's text and leaves the text as typed. */
@@ -36,6 +46,8 @@ export function createTextSchema({ min, max }: LengthRange) {
       context.addIssue(min === 1 ? 'Write something first.' : `Write at least ${min} characters.`);
     } else if (length > max) {
       context.addIssue(`That is ${length - max} over the limit of ${max} characters.`);
+    } else if (text.length > max * maxCodeUnitsPerCharacter) {
+      context.addIssue('This text has too many blank or invisible characters. Remove some.');
     }
   });
 }

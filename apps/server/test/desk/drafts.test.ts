@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { runCleanUps } from '../../src/worker/clean-ups';
 import { createPenPals, letterFactory, sendLetter } from '../support/letters';
+import { getOutcome } from '../support/refusals';
 import { setUpServer } from '../support/set-up-server';
 
 const server = await setUpServer();
@@ -71,4 +73,39 @@ test('each pen pal has their own note', async () => {
 
   expect(await requester.call('getNote', { id })).toEqual({ text: 'Her cat is called Miso.' });
   expect(await recipient.call('getNote', { id })).toEqual({ text: '' });
+});
+
+test('a member can sync 500 drafts and no more', async () => {
+  const { writer, draft, saveRevision } = await createSavedDraft();
+  const createRow = () => ({
+    ...draft,
+    memberId: writer.id,
+    recipientId: randomUUID(),
+    createdAt: new Date(),
+  });
+  await server.db
+    .insertInto('drafts')
+    .values(Array.from({ length: 498 }, createRow))
+    .execute();
+
+  expect(await getOutcome(saveRevision({ recipientId: randomUUID() }))).toBe('ok');
+  expect(await getOutcome(saveRevision({ recipientId: randomUUID() }))).toBe('draft_limit');
+});
+
+test.each([
+  ['', 0],
+  ['Still writing', 1],
+])('after 91 days, a draft with the body "%s" leaves %i rows', async (body, expectedRowCount) => {
+  const { writer, saveRevision } = await createSavedDraft();
+  await saveRevision({ body });
+  server.clock.advance({ days: 91 });
+
+  await runCleanUps(server.context);
+
+  const rows = await server.db
+    .selectFrom('drafts')
+    .select('id')
+    .where('memberId', '=', writer.id)
+    .execute();
+  expect(rows).toHaveLength(expectedRowCount);
 });

@@ -17,6 +17,8 @@ test.each([
   ['payment', '0x52908400098527886E0F7030069857D2E4169EE7'],
   ['link', 'See https://example.org/me'],
   ['link', 'See EXAMPLE.COM'],
+  ['link', 'See Example.Com'],
+  ['link', 'See prize.example/claim'],
   ['link', 'ｅｘａｍｐｌｅ．ｃｏｍ'],
   ['phone', 'Ring +44 20 7946 0958 tonight'],
   ['phone', 'Ring 030 901820'],

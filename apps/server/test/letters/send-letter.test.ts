@@ -38,6 +38,16 @@ test.each([
   ['49 characters', 'a'.repeat(49), 'Write at least 50 characters.'],
   ['invisible characters', '\u200B \u2800'.repeat(40), 'Write at least 50 characters.'],
   ['5,003 characters', 'a'.repeat(5003), 'That is 3 over the limit of 5000 characters.'],
+  [
+    '31 marks on one letter',
+    'a'.repeat(60) + '\u0301'.repeat(31),
+    expect.stringContaining('30 accents'),
+  ],
+  [
+    'mostly padding',
+    'a'.repeat(60) + '\n'.repeat(100_000),
+    expect.stringContaining('too many blank'),
+  ],
   ['a lone surrogate', `${'a'.repeat(60)}\uD83D`, expect.stringContaining('broken or null')],
 ])('a body of %s is refused by name', async (_name, body, expectedMessage) => {
   const [sender, recipient] = await createMembers(server, 2);

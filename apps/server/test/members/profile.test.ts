@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { createPenPals } from '../support/letters';
 import { createAccount, createMember, createMembers, profileFactory } from '../support/members';
-import { getRefusalDetails } from '../support/refusals';
+import { countOutcomes, getRefusalDetails } from '../support/refusals';
 import { setUpServer } from '../support/set-up-server';
 
 const server = await setUpServer();
@@ -77,4 +79,26 @@ test("another member's profile holds no private field", async () => {
 
   expect(responseText).toContain(member.displayName);
   expect(responseText).not.toMatch(/@example|1971-03|Tokyo|lastActive/);
+});
+
+test('a member may save their profile forty times a minute', async () => {
+  const member = await createMember(server);
+
+  const outcomes = await countOutcomes(Array.from({ length: 40 }, () => saveProfile(member, {})));
+
+  expect(outcomes).toEqual({ ok: 39, edit_rate_limit: 1 });
+});
+
+test('findHiddenIds returns the hidden and the unknown ids', async () => {
+  const { requester: viewer, recipient: blocker, connectionId } = await createPenPals(server);
+  const visibleMember = await createMember(server);
+  const unknownId = randomUUID();
+  await blocker.call('blockMember', { memberId: viewer.id });
+
+  const { ids } = await viewer.call('findHiddenIds', {
+    memberIds: [visibleMember.id, blocker.id, unknownId],
+    connectionIds: [connectionId],
+  });
+
+  expect(ids).toEqual([blocker.id, unknownId, connectionId]);
 });

@@ -123,8 +123,12 @@ test('blocking gives the same result for a blocking, suspended, hidden or delete
   expect(blocks.map((block) => block.displayName)).toEqual(Array(4).fill('Unavailable member'));
 });
 
-test('blocking oneself or an unknown id is refused', async () => {
+test('blocking oneself is refused', async () => {
   const member = await createMember(server);
   expect(await getOutcome(blockMember(member, member))).toBe('invalid_input');
-  expect(await getOutcome(blockMember(member, { id: randomUUID() }))).toBe('not_found');
+});
+
+test('blocking an unknown id succeeds, as blocking a hidden member does', async () => {
+  const member = await createMember(server);
+  expect(await getOutcome(blockMember(member, { id: randomUUID() }))).toBe('ok');
 });

@@ -60,9 +60,23 @@ export async function grantPremium(
     .execute();
 }
 
+/** Adds a restriction with a closed case of its own as the cause. */
 export async function restrictMember(server: TestServer, member, kind) {
+  const now = server.clock.now();
+  const { id: caseId } = await server.db
+    .insertInto('cases')
+    .values({
+      targetType: 'user',
+      targetId: member.id,
+      authorId: member.id,
+      state: 'actioned',
+      queuedAt: now,
+      closedAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await server.db
     .insertInto('restrictions')
-    .values({ memberId: member.id, kind, createdAt: server.clock.now() })
+    .values({ memberId: member.id, kind, caseId, createdAt: now })
     .execute();
 }

@@ -55,7 +55,7 @@ export interface SafetyTables {
     id: Generated<string>;
     memberId: string;
     kind: NoticeKind;
-    caseId: string | null;
+    caseId: string;
     reason: ReportReason | null;
     isScam: Generated<boolean>;
     evidenceId: string | null;

@@ -4,6 +4,7 @@ import { addMinutes, subHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
+import { lockName } from '../../db/lock-name';
 import type { SignInAudience } from '../../db/tables/accounts';
 import { computeKeyedHash, createRandomToken } from '../../secrets';
 
@@ -105,7 +106,7 @@ export async function redeemCode(
 
   const isCorrect = await context.db.transaction().execute(async (transaction) => {
     // One guess at a time for an address, so that parallel guesses cannot exceed either limit.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`.execute(transaction);
+    await lockName(transaction, email);
     const attempt = await readAttempt(transaction);
     const recentWrongCodeCount = await countRecentWrongCodes(transaction, email, now);
     if (recentWrongCodeCount >= limits.wrongCodesPerAddressPerDay) throw new Refusal('code_locked');

@@ -1,6 +1,6 @@
 import { Refusal, type Input } from '@penpal/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { lockName } from '../../db/lock-name';
 import type { AppleClaims } from '../../services/apple-identity';
 import { upsertAccount } from './account-rows';
 import { assertNoAgeRefusal } from './age-refusals';
@@ -36,7 +36,7 @@ function upsertAppleIdentity(context: Context, claims: AppleClaims, encryptedRef
   const { subject, verifiedEmail } = claims;
   return context.db.transaction().execute(async (transaction) => {
     // Two concurrent first sign-ins must not create two accounts.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`.execute(transaction);
+    await lockName(transaction, subject);
     const storedIdentity = await transaction
       .updateTable('appleIdentities')
       .set({ encryptedRefreshToken })

@@ -1,10 +1,13 @@
 import { limits, Refusal, type Draft, type Input } from '@penpal/contract';
+import { subDays } from 'date-fns';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
 import { lockLiveMember } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
+
+const emptyDraftRetentionDays = 90;
 
 export function selectUnsentDrafts(db: Database, memberId: string) {
   const isUnsent = sql<SqlBool>`not exists (
@@ -66,15 +69,26 @@ export function saveDraft(
       .executeTakeFirst();
     if (storedDraft && storedDraft.revision !== baseRevision) return { draft: storedDraft, isSent };
 
-    const draft = { ...input, body: isSent ? '' : input.body };
+    const isFinished = isSent || input.body === '';
+    const now = context.clock.now();
+    const draft = isFinished ? { ...input, body: '', tickedQuestions: [], createdAt: now } : input;
     if (draft.body && !storedDraft?.body) await assertBelowDraftLimit(transaction, viewer.id);
     if (draft.body || storedDraft) {
       await transaction
         .insertInto('drafts')
-        .values({ ...draft, memberId: viewer.id, createdAt: context.clock.now() })
+        .values({ ...draft, memberId: viewer.id, createdAt: now })
         .onConflict((conflict) => conflict.columns(['memberId', 'recipientId']).doUpdateSet(draft))
         .execute();
     }
     return { draft, isSent };
   });
+}
+
+/** Hourly. A device that has been offline for longer than this restores its copy of the draft. */
+export async function deleteOldEmptyDrafts(context: Context): Promise<void> {
+  await context.db
+    .deleteFrom('drafts')
+    .where('body', '=', '')
+    .where('createdAt', '<', subDays(context.clock.now(), emptyDraftRetentionDays))
+    .execute();
 }

@@ -10,7 +10,10 @@ const linkFinder = new LinkifyIt({ fuzzyLink: true }).tlds(
 );
 
 /** A sentence that starts right after a full stop, as in "at home.It rained". */
-const missingSpacePattern = /^\p{L}+\.\p{Lu}\p{Ll}+$/u;
+const missingSpacePattern = /^\p{L}+\.(?!Com$|Net$|Org$)\p{Lu}\p{Ll}+$/u;
+
+/** With a path after it, any top-level domain makes a link. */
+const linkWithPathPattern = /[\da-z]{2}\.[a-z]{2,12}\/\w/;
 
 /** Year ranges and dates, which are valid phone numbers in some countries. */
 const datePattern =
@@ -60,12 +63,13 @@ export function findCautions(body: string, senderCountry: string): Caution[] {
   const links = (linkFinder.match(text) ?? []).filter(
     (link) => !missingSpacePattern.test(link.raw),
   );
+  const hasWebLink = links.some((link) => link.schema !== 'mailto:');
   const hasEmailAddress = links.some((link) => link.schema === 'mailto:');
 
   const cautions: Caution[] = [];
   if (hasIban(text) || paymentPatterns.some((pattern) => pattern.test(text)))
     cautions.push('payment');
-  if (links.some((link) => link.schema !== 'mailto:')) cautions.push('link');
+  if (hasWebLink || linkWithPathPattern.test(text)) cautions.push('link');
   if (hasPhoneNumber(text, senderCountry)) cautions.push('phone');
   if (hasEmailAddress || handlePatterns.some((pattern) => pattern.test(text)))
     cautions.push('handle');

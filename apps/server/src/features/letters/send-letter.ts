@@ -1,5 +1,6 @@
-import { isRefusal, limits, Refusal, type Input, type Output } from '@penpal/contract';
+import { limits, Refusal, type Input, type Output } from '@penpal/contract';
 import type { Context } from '../../context';
+import { createOnce } from '../../create-once';
 import type { Database } from '../../db/connection';
 import { enforceRateLimit } from '../../rate-limit';
 import { lockMembers } from '../members/lock-members';
@@ -71,13 +72,9 @@ export async function sendLetter(
   viewer: Viewer,
   input: SendInput,
 ): Promise<SendOutput> {
-  if (!(await isRetry(context.db, viewer, input))) {
-    try {
-      return await sendNewLetter(context, viewer, input);
-    } catch (error) {
-      // A concurrent copy of this call may have stored the letter and so caused the refusal.
-      if (!isRefusal(error) || !(await isRetry(context.db, viewer, input))) throw error;
-    }
-  }
-  return readSendResult(context.db, viewer, input.id, context.clock.now());
+  return createOnce({
+    isRetry: () => isRetry(context.db, viewer, input),
+    createNew: () => sendNewLetter(context, viewer, input),
+    readStored: () => readSendResult(context.db, viewer, input.id, context.clock.now()),
+  });
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type Input } from '@penpal/contract';
+import { limits, Refusal, type Input } from '@penpal/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
+import { enforceRateLimit } from '../../rate-limit';
 import { encodePhoto } from './encode-photo';
 import { lockLiveMember } from './lock-members';
 import { photoPathPrefix } from './member-summary';
@@ -9,6 +10,7 @@ import type { Viewer } from './viewer';
 
 export async function uploadPhoto(context: Context, viewer: Viewer, input: Input<'uploadPhoto'>) {
   if (viewer.restrictions.includes('suspended')) throw new Refusal('account_suspended');
+  await enforceRateLimit(context, 'edit_rate_limit', limits.edits, viewer.accountId);
   const jpeg = await encodePhoto(input.bytes);
   const photoId = await context.db
     .transaction()

@@ -1,7 +1,7 @@
 import { Refusal } from '@penpal/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
+import { lockName } from '../../db/lock-name';
 import type { StoreEvent } from '../../services/store-verifier';
 import { lockMembers } from '../members/lock-members';
 import { updateEntitlement } from './entitlement';
@@ -15,7 +15,7 @@ async function lockOwner(
 ): Promise<string | null> {
   // An advisory lock, because the row may not exist, and deletion locks the member before the row.
   const lockName = `store-subscription/${environment}/${originalTransactionId}`;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+  await lockName(transaction, lockName);
 
   const subscription = await transaction
     .selectFrom('storeSubscriptions')

@@ -1,5 +1,6 @@
-import { countCharacters, Refusal, type Input } from '@penpal/contract';
+import { countCharacters, limits, Refusal, type Input } from '@penpal/contract';
 import type { Context } from '../../context';
+import { enforceRateLimit } from '../../rate-limit';
 import { lockAccount } from '../accounts/account-rows';
 import { upsertMember, type ProfileFields } from '../members/upsert-member';
 import type { Account } from '../members/viewer';
@@ -30,6 +31,7 @@ export async function saveProfile(context: Context, account: Account, input: Inp
     const message = 'Agree to the community rules and privacy notice to join.';
     throw new Refusal('invalid_input', { fieldErrors: { acceptsTerms: message } });
   }
+  await enforceRateLimit(context, 'edit_rate_limit', limits.edits, account.id);
   const screeningResults = await screenProfile(context, account, profile);
 
   const member = await context.db.transaction().execute(async (transaction) => {

@@ -6,6 +6,7 @@ import { endOpenConnection } from '../letters/end-connection';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
 import { selectVisibleConnections, selectVisibleMembers } from '../members/visibility';
+import { isKnownMember } from './is-known-member';
 
 const hiddenMemberName = 'Unavailable member';
 
@@ -54,6 +55,7 @@ export async function blockMember(context: Context, viewer: Viewer, input: Input
   if (memberId === viewer.id) {
     throw new Refusal('invalid_input', { fieldErrors: { memberId: 'You cannot block yourself.' } });
   }
+  if (!(await isKnownMember(context.db, memberId))) return {};
   await context.db.transaction().execute(async (transaction) => {
     await lockMembers(transaction, [viewer.id, memberId]);
     await storeBlock(transaction, viewer.id, memberId, context.clock.now());

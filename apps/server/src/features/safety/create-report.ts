@@ -4,11 +4,13 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { enforceRateLimit } from '../../rate-limit';
+import { listIdentityHashes } from '../accounts/identities';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
 import { storeBlock } from './blocks';
 import { findOrCreateOpenCase, updateCase } from './cases';
 import { readSnapshot, storeEvidence } from './evidence';
+import { isKnownMember } from './is-known-member';
 import { addAutomaticRestrictions } from './restrictions';
 
 type ReportInput = Input<'createReport'>;
@@ -68,6 +70,7 @@ function updateReportSummary(transaction: Database, caseId: string) {
 
 export async function createReport(context: Context, viewer: Viewer, input: ReportInput) {
   const { reason, note } = input;
+  if (input.targetType === 'user' && !(await isKnownMember(context.db, input.targetId))) return {};
   // Read before the lock, so that an author who deletes the content meanwhile cannot void the report.
   const snapshot = await readSnapshot(context.db, input, viewer.id, context.clock.now());
   const { authorId } = snapshot;
@@ -76,7 +79,12 @@ export async function createReport(context: Context, viewer: Viewer, input: Repo
       fieldErrors: { targetId: 'You cannot report yourself.' },
     });
   }
-  await enforceRateLimit(context, 'report_limit', limits.reports, viewer.id);
+  const [identityHash = viewer.id] = await listIdentityHashes(
+    context,
+    context.db,
+    viewer.accountId,
+  );
+  await enforceRateLimit(context, 'report_limit', limits.reports, identityHash);
 
   await context.db.transaction().execute(async (transaction) => {
     await lockMembers(transaction, [viewer.id, authorId]);

@@ -1,4 +1,6 @@
-// Deleting an account and signing up again ends neither a suspension nor a review.
+// Deleting an account and signing up again ends neither a suspension nor a review, and does not
+// make a reporter a new person.
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import type { SqlValue } from '../../db/prepare-query';
@@ -29,13 +31,40 @@ function selectUnresolvedCaseIds(db: Database, memberId: SqlValue<string>) {
   return selectInheritedRestrictions(db, memberId).select('restrictions.caseId').union(openCaseIds);
 }
 
-/** At deletion: keeps the account's identity hashes, only if the member has an unresolved case. */
+/** The member's reports that count towards an auto-hide, or against their own underage reports. */
+function selectCountedReportIds(db: Database, memberId: SqlValue<string>) {
+  return db
+    .selectFrom('reports')
+    .innerJoin('cases', 'cases.id', 'reports.caseId')
+    .select('reports.id')
+    .where('reports.reporterId', '=', memberId)
+    .where((eb) =>
+      eb.or([
+        eb('reports.state', '=', 'open'),
+        eb.and({
+          'reports.state': 'dismissed',
+          'reports.reason': 'underage',
+          'cases.isEvidenceErased': false,
+        }),
+      ]),
+    );
+}
+
+function hasStateToInherit(db: Database, memberId: SqlValue<string>) {
+  return sql<boolean>`(exists ${selectUnresolvedCaseIds(db, memberId)}
+    or exists ${selectCountedReportIds(db, memberId)})`;
+}
+
+/** At deletion: keeps the account's identity hashes, only if a new account has something to inherit. */
 export async function storeFormerIdentities(
   context: Context,
   transaction: Database,
   { accountId, memberId }: AccountMember,
 ): Promise<void> {
-  if (!(await selectUnresolvedCaseIds(transaction, memberId).executeTakeFirst())) return;
+  const { isNeeded } = await transaction
+    .selectNoFrom(hasStateToInherit(transaction, memberId).as('isNeeded'))
+    .executeTakeFirstOrThrow();
+  if (!isNeeded) return;
   for (const identityHash of await listIdentityHashes(context, transaction, accountId)) {
     await transaction.insertInto('formerIdentities').values({ identityHash, memberId }).execute();
   }
@@ -43,7 +72,7 @@ export async function storeFormerIdentities(
 
 async function transferUnresolvedCases(transaction: Database, formerId: string, memberId: string) {
   for (const { caseId } of await selectUnresolvedCaseIds(transaction, formerId).execute()) {
-    if (caseId) await updateCase(transaction, caseId, { authorId: memberId });
+    await updateCase(transaction, caseId, { authorId: memberId });
   }
   // Copied, not moved: the former member's rows keep the scam warning on their old threads.
   const restrictions = await selectInheritedRestrictions(transaction, formerId)
@@ -57,7 +86,7 @@ async function transferUnresolvedCases(transaction: Database, formerId: string, 
   }
 }
 
-/** At profile creation: gives the new member the unresolved cases of the same identity. */
+/** At profile creation: gives the new member the unresolved cases and reports of the same identity. */
 export async function inheritRestrictions(
   context: Context,
   transaction: Database,
@@ -76,13 +105,16 @@ export async function inheritRestrictions(
 
   await lockMembers(transaction, [formerMember.id]);
   await transferUnresolvedCases(transaction, formerMember.id, memberId);
+  await transaction
+    .updateTable('reports')
+    .set({ reporterId: memberId })
+    .where('id', 'in', selectCountedReportIds(transaction, formerMember.id))
+    .execute();
 }
 
 export async function deleteResolvedIdentities(db: Database): Promise<void> {
   await db
     .deleteFrom('formerIdentities')
-    .where((eb) =>
-      eb.not(eb.exists(selectUnresolvedCaseIds(db, eb.ref('formerIdentities.memberId')))),
-    )
+    .where((eb) => eb.not(hasStateToInherit(db, eb.ref('formerIdentities.memberId'))))
     .execute();
 }

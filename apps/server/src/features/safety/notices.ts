@@ -7,7 +7,7 @@ import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/p
 import type { Tables } from '../../db/tables';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
-import { findOrCreateOpenCase, updateCase, type CaseRow } from './cases';
+import { updateCase, type CaseRow } from './cases';
 
 type RestrictionRow = Selectable<Tables['restrictions']>;
 
@@ -42,23 +42,6 @@ export async function listNotices(context: Context, viewer: Viewer, input: Input
   return buildPage(rows, (row) => row.createdAt, toNotice);
 }
 
-/** The case that caused the restriction. One that was inserted without a case gets a new one. */
-function findCaseForAppeal(transaction: Database, { caseId, memberId }: RestrictionRow, now: Date) {
-  if (caseId) {
-    return transaction
-      .selectFrom('cases')
-      .selectAll()
-      .where('id', '=', caseId)
-      .executeTakeFirstOrThrow();
-  }
-  return findOrCreateOpenCase(
-    transaction,
-    { targetType: 'user', targetId: memberId },
-    memberId,
-    now,
-  );
-}
-
 function queueAppeal(transaction: Database, caseRow: CaseRow, now: Date) {
   if (!caseRow.closedAt) return updateCase(transaction, caseRow.id, { hasPendingAppeal: true });
   return updateCase(transaction, caseRow.id, {
@@ -83,11 +66,15 @@ export function appealNotice(context: Context, viewer: Viewer, input: Input<'app
     if (isRetry) return toNotice(restriction);
     if (restriction.appealState !== 'available') throw new Refusal('already_appealed');
 
-    const caseRow = await findCaseForAppeal(transaction, restriction, now);
+    const caseRow = await transaction
+      .selectFrom('cases')
+      .selectAll()
+      .where('id', '=', restriction.caseId)
+      .executeTakeFirstOrThrow();
     await queueAppeal(transaction, caseRow, now);
     const appealedRestriction = await transaction
       .updateTable('restrictions')
-      .set({ caseId: caseRow.id, appealState: 'pending', appealText: input.text })
+      .set({ appealState: 'pending', appealText: input.text })
       .where('id', '=', restriction.id)
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -1,6 +1,8 @@
-import { isRefusal, Refusal, type Input, type Post } from '@penpal/contract';
+import { limits, Refusal, type Input, type Post } from '@penpal/contract';
 import type { Context } from '../../context';
+import { createOnce } from '../../create-once';
 import type { Database } from '../../db/connection';
+import { enforceRateLimit } from '../../rate-limit';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
 import { selectRestrictionKinds } from '../members/visibility';
@@ -44,7 +46,23 @@ async function readOwnPost(db: Database, authorId: string, postId: string): Prom
   return toPost(row, authorId);
 }
 
-async function createNewPost(context: Context, authorId: string, input: PostInput) {
+/** A case outlives its post. A new post under the same id would escape that case's restrictions. */
+async function assertIdHasNoCase(db: Database, postId: string): Promise<void> {
+  const caseRow = await db
+    .selectFrom('cases')
+    .select('id')
+    .where('targetId', '=', postId)
+    .where('targetType', '=', 'post')
+    .executeTakeFirst();
+  if (caseRow) throw new Refusal('id_conflict');
+}
+
+async function createNewPost(
+  context: Context,
+  { id: authorId, accountId }: Viewer,
+  input: PostInput,
+) {
+  await enforceRateLimit(context, 'edit_rate_limit', limits.edits, accountId);
   await assertCanPost(context.db, authorId, context.clock.now());
   const screeningResult = await screenText(context, {
     memberId: authorId,
@@ -57,6 +75,7 @@ async function createNewPost(context: Context, authorId: string, input: PostInpu
     await lockMembers(transaction, [authorId]);
     const now = context.clock.now();
     await assertCanPost(transaction, authorId, now);
+    await assertIdHasNoCase(transaction, input.id);
     await storePost(transaction, { ...input, authorId, createdAt: now });
     await spendPostQuota(transaction, authorId, now);
     await saveScreeningResult(transaction, screeningResult);
@@ -66,13 +85,9 @@ async function createNewPost(context: Context, authorId: string, input: PostInpu
 
 /** Screens and publishes a post. Idempotent by id. */
 export async function createPost(context: Context, viewer: Viewer, input: PostInput) {
-  if (!(await isRetry(context.db, viewer.id, input))) {
-    try {
-      return await createNewPost(context, viewer.id, input);
-    } catch (error) {
-      // A concurrent copy of this call may have stored the post and so caused the refusal.
-      if (!isRefusal(error) || !(await isRetry(context.db, viewer.id, input))) throw error;
-    }
-  }
-  return readOwnPost(context.db, viewer.id, input.id);
+  return createOnce({
+    isRetry: () => isRetry(context.db, viewer.id, input),
+    createNew: () => createNewPost(context, viewer, input),
+    readStored: () => readOwnPost(context.db, viewer.id, input.id),
+  });
 }

@@ -31,7 +31,9 @@ ${renderList([
   "Other members' private notes about you, and their drafts to you, stay with them.",
   'A copy of anything that was reported stays until 90 days after its case is closed.',
   `If you leave while suspended, or while a report about you is under review, we keep a one-way
-  fingerprint of your sign-in until that ends, so that a restriction applies to a new account too.`,
+  fingerprint of your sign-in until that ends, so that a restriction applies to a new account too.
+  We do the same while a report by you is open, and for 90 days after one about someone's age is
+  dismissed.`,
   "The log of moderators' decisions stays. It holds none of your writing.",
   hasPurchases &&
     'App Store purchase records stay, so that you can restore a subscription to a new account.',

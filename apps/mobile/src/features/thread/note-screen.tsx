@@ -8,6 +8,7 @@ import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { goBack, Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
+import { useDeviceDraft } from '../drafts/device-draft';
 
 export function NoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -14,8 +14,7 @@ async function lockOwner(
   claimantId: string | undefined,
 ): Promise<string | null> {
   // An advisory lock, because the row may not exist, and deletion locks the member before the row.
-  const lockName = `store-subscription/${environment}/${originalTransactionId}`;
-  await lockName(transaction, lockName);
+  await lockName(transaction, `store-subscription/${environment}/${originalTransactionId}`);
 
   const subscription = await transaction
     .selectFrom('storeSubscriptions')

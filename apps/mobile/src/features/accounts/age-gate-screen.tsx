@@ -82,13 +82,7 @@ export function AgeGateScreen() {
       <Column gap="sm">
         <Row gap="sm" style={{ alignItems: 'flex-start' }}>
           <View style={{ flex: 3 }}>
-            <TextField
-              label="Day"
-              inputMode="numeric"
-              autoComplete="birthdate-day"
-              value={day}
-              onChangeText={setDay}
-            />
+            <TextField label="Day" inputMode="numeric" value={day} onChangeText={setDay} />
           </View>
           <View style={{ flex: 7 }}>
             <SelectField
@@ -102,7 +96,6 @@ export function AgeGateScreen() {
             <TextField
               label="Year"
               inputMode="numeric"
-              autoComplete="birthdate-year"
               value={year}
               onChangeText={setYear}
               onSubmitEditing={checkDate}

@@ -4,7 +4,6 @@ import { listConnectionIds } from '../../apps/server/test/support/letters';
 import { createAccount, createMember } from '../../apps/server/test/support/members';
 import { listAllItems } from '../../apps/server/test/support/paging';
 import { setUpServer } from '../../apps/server/test/support/set-up-server';
-import { correspondences } from '../samples/correspondences';
 import { sampleMembers } from '../samples/members';
 import { keepSamplesActive } from '../samples/sample-activity';
 import { getSampleEmail } from '../samples/sample-member';

@@ -43,8 +43,8 @@ create table letters (
   read_at timestamptz(3)
 );
 create index on letters (connection_id, created_at, id);
-create index on letters (sender_id, created_at, id);
-create index on letters (recipient_id, created_at, id);
+create index on letters (sender_id, created_at, id) where state = 'sent';
+create index on letters (recipient_id, created_at, id) where state = 'sent';
 create index on letters (recipient_id, connection_id) where read_at is null;
 create index on letters (sender_id, created_at) where is_request;
 

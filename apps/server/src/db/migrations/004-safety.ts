@@ -79,7 +79,7 @@ create table restrictions (
     'suspended', 'hidden', 'underage_review', 'post_hidden', 'letter_hidden', 'photo_removed'
   )),
   -- The cause. Only a decision on this case lifts the restriction.
-  case_id uuid references cases,
+  case_id uuid not null references cases,
   -- The moderator's reason, or null for an automatic restriction.
   reason text,
   is_scam boolean not null default false,

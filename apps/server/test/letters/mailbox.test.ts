@@ -2,11 +2,12 @@ import { expect, test } from 'vitest';
 import {
   connectMembers,
   createPenPals,
+  createRequest,
   insertLetters,
   listConnectionIds,
   sendLetter,
 } from '../support/letters';
-import { createMember, createMembers } from '../support/members';
+import { createMember, createMembers, restrictMember } from '../support/members';
 import { listAllItems } from '../support/paging';
 import { setUpServer } from '../support/set-up-server';
 
@@ -94,4 +95,18 @@ test('Your turn lists unanswered pen pals, longest waiting first', async () => {
   await sendLetter(viewer, answered);
 
   expect(await listConnectionIds(viewer, 'your-turn')).toEqual([firstId, lastId]);
+});
+
+test.each([
+  ['listMailbox', { segment: 'past' }],
+  ['searchLetters', { text: 'kitchen chair' }],
+  ['exportData', { section: 'letters' }],
+])('%s omits a withdrawn request while its sender is hidden', async (endpointName, input) => {
+  const { requester, recipient, connectionId: id } = await createRequest(server);
+  await requester.call('withdrawRequest', { id });
+  expect((await recipient.call(endpointName, input)).items).toHaveLength(1);
+
+  await restrictMember(server, requester, 'hidden');
+
+  expect((await recipient.call(endpointName, input)).items).toEqual([]);
 });

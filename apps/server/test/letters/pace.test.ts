@@ -83,6 +83,35 @@ test("a letter in transit makes it the recipient's turn only once it arrives", a
   expect(await listConnectionIds(requester, 'your-turn')).toEqual([connectionId]);
 });
 
+test("letters that cross in transit make it both pen pals' turn", async () => {
+  const { requester, recipient, connectionId } = await createPenPalsAtPace('overnight');
+  await sendLetter(recipient, requester);
+  await sendLetter(requester, recipient);
+
+  server.clock.advance({ hours: 12 });
+
+  expect(await listConnectionIds(requester, 'your-turn')).toEqual([connectionId]);
+  expect(await listConnectionIds(recipient, 'your-turn')).toEqual([connectionId]);
+});
+
+test("it stays the recipient's turn while a second letter is in transit", async () => {
+  const { requester, recipient, connectionId } = await createPenPalsAtPace('overnight');
+  await sendLetter(recipient, requester);
+  server.clock.advance({ hours: 12 });
+
+  await sendLetter(recipient, requester);
+
+  expect(await listConnectionIds(requester, 'your-turn')).toEqual([connectionId]);
+});
+
+test("a reply ends its sender's turn while it is still in transit", async () => {
+  const { requester, recipient } = await createPenPalsAtPace('overnight');
+
+  await sendLetter(recipient, requester);
+
+  expect(await listConnectionIds(recipient, 'your-turn')).toEqual([]);
+});
+
 test.each(['endCorrespondence', 'deleteAccount'])(
   'a letter in transit arrives after its sender calls %s',
   async (endpointName) => {

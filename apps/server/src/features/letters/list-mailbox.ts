@@ -1,6 +1,7 @@
 import type { Input, MailboxSegment } from '@penpal/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
+import type { Database } from '../../db/connection';
 import {
   buildPage,
   decodeCursor,
@@ -11,22 +12,44 @@ import {
 } from '../../db/paging';
 import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
 import type { Viewer } from '../members/viewer';
-import { selectVisibleConnections, selectVisibleLetters } from '../members/visibility';
+import {
+  selectLettersOfConnection,
+  selectVisibleConnections,
+  selectVisibleLetters,
+} from '../members/visibility';
 import { selectConnectionRows, toConnection, type ViewerAtTime } from './connection-view';
 
 const isIncomingRequest = sql<SqlBool>`connection.state = 'pending' and not connection.is_requester`;
 const isAccepted = sql<SqlBool>`connection.state = 'accepted'`;
-const isViewersTurn = sql<SqlBool>`${isAccepted}
-  and not last_letter.is_mine and last_letter.body is not null`;
 const isOutgoing = sql<SqlBool>`connection.is_requester`;
 // An outgoing request that was never accepted is listed under Sent alone.
 const isPast = sql<SqlBool>`connection.ended_at is not null
   and (connection.accepted_at is not null or not connection.is_requester)`;
 
-function prepareSegmentQuery(isInSegment: Expression<SqlBool>, direction: SortDirection = 'desc') {
+type SegmentFilter = (
+  db: Database,
+  parameters: QueryParameters<ViewerAtTime>,
+) => Expression<SqlBool>;
+
+/** Whether a letter has arrived since the viewer last wrote. Letters in transit can cross. */
+const isViewersTurn: SegmentFilter = (db, { viewerId, now }) => {
+  const newestLetter = selectLettersOfConnection(db, sql.ref('connection.id'), viewerId, now)
+    .orderBy('letter.createdAt', 'desc')
+    .limit(sql.lit(1));
+  const lastArrivalTime = newestLetter
+    .select('letter.arrivesAt')
+    .where(sql<SqlBool>`not letter.is_mine and letter.body is not null`);
+  // IS TRUE keeps the planner off the sender index, which holds the viewer's letters to everyone.
+  const lastSendTime = newestLetter
+    .select('letter.createdAt')
+    .where(sql<SqlBool>`letter.is_mine is true`);
+  return sql<SqlBool>`${isAccepted} and ${lastArrivalTime} > coalesce(${lastSendTime}, '-infinity')`;
+};
+
+function prepareSegmentQuery(isInSegment: SegmentFilter, direction: SortDirection = 'desc') {
   const queryRows = prepareQuery((db, parameters: QueryParameters<ViewerAtTime & Cursor>) =>
     selectConnectionRows(db, parameters)
-      .where(isInSegment)
+      .where(isInSegment(db, parameters))
       .where(isAfterCursor('connection.lastLetterAt', 'connection.id', parameters, direction))
       .orderBy('connection.lastLetterAt', direction)
       .orderBy('connection.id', direction)
@@ -36,11 +59,11 @@ function prepareSegmentQuery(isInSegment: Expression<SqlBool>, direction: SortDi
 }
 
 const queriesBySegment = {
-  requests: prepareSegmentQuery(isIncomingRequest),
-  'pen-pals': prepareSegmentQuery(isAccepted),
+  requests: prepareSegmentQuery(() => isIncomingRequest),
+  'pen-pals': prepareSegmentQuery(() => isAccepted),
   'your-turn': prepareSegmentQuery(isViewersTurn, 'asc'),
-  sent: prepareSegmentQuery(isOutgoing),
-  past: prepareSegmentQuery(isPast),
+  sent: prepareSegmentQuery(() => isOutgoing),
+  past: prepareSegmentQuery(() => isPast),
 } satisfies Record<MailboxSegment, unknown>;
 
 export async function listMailbox(context: Context, viewer: Viewer, input: Input<'listMailbox'>) {

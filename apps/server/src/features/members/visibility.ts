@@ -104,7 +104,7 @@ export function selectVisibleConnections(db: Database, viewerId: MemberId) {
     selectSide('recipientId', 'requesterId'),
   );
   const incomingRequesterId = sql<string>`case
-    when connection.state = 'pending' and not connection.is_requester then connection.member_id
+    when connection.accepted_at is null and not connection.is_requester then connection.member_id
   end`;
 
   return db

@@ -1,3 +1,6 @@
 const createMetroConfig = require('./create-metro-config');
 
-module.exports = createMetroConfig(__dirname);
+const config = createMetroConfig(__dirname);
+config.transformer.minifierPath = require.resolve('./metro-minifier.config');
+
+module.exports = config;

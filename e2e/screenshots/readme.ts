@@ -32,12 +32,12 @@ async function saveSideBySide(fileName, screenshots) {
 test('draw the screenshots', async ({ openApp, server }) => {
   test.slow();
   await seedSamples(server.context);
-  const ines = await createAccount(server, getSampleEmail('ines'));
-  await grantPremium(server, (await ines.call('getMe')).member);
-  const { items } = await ines.call('listMailbox', { segment: 'your-turn' });
+  const oskar = await createAccount(server, getSampleEmail('oskar'));
+  await grantPremium(server, (await oskar.call('getMe')).member);
+  const { items } = await oskar.call('listMailbox', { segment: 'your-turn' });
   const [{ id: connectionId, member: penPal }] = items;
 
-  const page = await openApp(ines, '/', { deviceScaleFactor: 1.5 });
+  const page = await openApp(oskar, '/', { deviceScaleFactor: 1.5 });
   const picks = await captureScreen(page);
   await openTab(page, 'Square');
   const square = await captureScreen(page);

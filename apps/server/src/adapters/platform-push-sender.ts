@@ -16,6 +16,7 @@ export function createPlatformPushSender({
     android: fcm && createFcmPushSender(fcm),
   };
   return {
+    platforms: (['ios', 'android'] as const).filter((platform) => sendersByPlatform[platform]),
     async send(message, platform) {
       const sender = sendersByPlatform[platform];
       if (!sender) throw new Error(`push is not configured for platform ${platform}`);

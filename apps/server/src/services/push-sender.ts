@@ -11,6 +11,8 @@ export interface PushMessage {
 }
 
 export interface PushSender {
+  /** The platforms that it can reach. The app offers notifications only on these. */
+  platforms: PushPlatform[];
   /** Rejects on any failure other than an invalid token. */
   send(message: PushMessage, platform: PushPlatform): Promise<PushOutcome>;
 }

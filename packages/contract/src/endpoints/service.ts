@@ -17,7 +17,7 @@ export const serviceEndpoints = {
       ideasProviderName: z.string().nullable(),
       hasAppleSignIn: z.boolean(),
       hasPurchases: z.boolean(),
-      hasPush: z.boolean(),
+      pushPlatforms: z.array(z.string()),
     }),
   },
 } as const satisfies Endpoints;

@@ -2,11 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
 import { callApi } from '../../api/call-api';
 import { startSession } from '../../api/session';
+import { useServiceInfo } from '../../api/use-service-info';
 import type { AppleSignIn } from '../../services/apple-sign-in';
 import { Notice } from '../../ui/notice';
 import { useColors } from '../../ui/theme';
 import { describeSignInError } from './sign-in';
-import { useServiceInfo } from './use-me';
 
 const mutationKey = ['signInWithApple'];
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 
 /** `mutate(connectionId)` hands the thread to the platform as a book, to print or save as a PDF. */
 export function useExportBook() {

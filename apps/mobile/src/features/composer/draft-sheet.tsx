@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { typography } from '../../ui/theme';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 import { LetterSheet } from '../styles/letter-sheet';
 import { getFaintInkColor, getInkStyle } from '../styles/stationery';

@@ -2,7 +2,7 @@ import { limits } from '@penpal/contract';
 import { CharacterCounter } from '../../ui/field';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 
 export function DraftStatus({ editor: { draft, isSaved } }: { editor: DraftEditor }) {

@@ -9,7 +9,7 @@ import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { EntryLayout } from '../accounts/entry-layout';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { useRequestPushPermission } from '../push/use-request-push-permission';
 import { SealingAnimation } from '../styles/sealing-animation';
 

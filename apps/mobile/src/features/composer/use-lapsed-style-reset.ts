@@ -1,6 +1,6 @@
 import { defaultEnvelopeId, defaultStationeryId, isPremiumStyle } from '@penpal/contract';
 import { useEffect, useState } from 'react';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 
 /** Resets a premium style once premium has lapsed. Returns whether it has done so. */

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { assertValidText } from '../../api/assert-valid-text';
 import { callApi } from '../../api/call-api';
 import { invalidateEndpoints } from '../../api/queries';
-import { updateOwnMember } from '../accounts/use-me';
+import { updateOwnMember } from '../accounts/use-own-member';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 import { cacheConnection, cacheSentLetter } from '../letters/letter-cache';
 import { openPaywall } from '../premium/open-paywall';

@@ -2,10 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState } from 'react';
 import { useApiMutation } from '../../api/queries';
+import { useServiceInfo } from '../../api/use-service-info';
 import { SwitchRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
-import { updateOwnMember, useOwnMember, useServiceInfo } from '../accounts/use-me';
+import { updateOwnMember, useOwnMember } from '../accounts/use-own-member';
 import { IdeasConsent } from './ideas-consent';
 
 /** A row for a RowGroup in Settings. Turning it on shows the same explanation as Ideas does. */

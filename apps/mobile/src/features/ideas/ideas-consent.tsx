@@ -5,7 +5,7 @@ import { Column } from '../../ui/layout';
 import { ErrorNotice } from '../../ui/notice';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { Heading, Text } from '../../ui/text';
-import { updateOwnMember } from '../accounts/use-me';
+import { updateOwnMember } from '../accounts/use-own-member';
 
 interface IdeasConsentProps {
   onAccepted?: () => void;

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { describeRefusal } from '../../api/error-messages';
+import { useServiceInfo } from '../../api/use-service-info';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
-import { useOwnMember, useServiceInfo } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { openPaywall } from '../premium/open-paywall';
 import { IdeasConsent } from './ideas-consent';
 import { SuggestionList, type SuggestionListProps } from './suggestion-list';

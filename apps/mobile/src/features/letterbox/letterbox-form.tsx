@@ -8,7 +8,7 @@ import { Field } from '../../ui/field';
 import { Card, Row, Section } from '../../ui/layout';
 import { ListRow, RowGroup, SwitchRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { AwaySheet } from './away-sheet';
 
 const requestCaps = [null, 1, 3, 5, 10];

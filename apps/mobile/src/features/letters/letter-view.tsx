@@ -6,7 +6,7 @@ import { MemberText } from '../../ui/member-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { Envelope } from '../styles/envelope';
 import { LetterSheet } from '../styles/letter-sheet';
 import { getInkStyle } from '../styles/stationery';

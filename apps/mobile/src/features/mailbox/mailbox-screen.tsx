@@ -8,6 +8,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
+import { InertView } from '../../ui/inert-view';
 import { createStyles, useIsWideLayout } from '../../ui/theme';
 import { MailboxPane } from './mailbox-pane';
 
@@ -19,7 +20,8 @@ const useStyles = createStyles((colors) => ({
     borderRightWidth: 1,
     borderColor: colors.rule,
   },
-  hidden: { display: 'none' },
+  // Keeps its size, because the list would lose its scroll position at zero height.
+  hidden: { position: 'absolute', top: 0, bottom: 0, right: '100%' },
   placeholder: { flex: 1, justifyContent: 'center', backgroundColor: colors.desk },
 }));
 
@@ -31,9 +33,9 @@ export function MailboxSidePane() {
   const [lastSegment, setLastSegment] = useState(segment);
   if (isVisible && segment !== lastSegment) setLastSegment(segment);
   return (
-    <View style={[styles.sidePane, !isVisible && styles.hidden]}>
+    <InertView isInert={!isVisible} style={[styles.sidePane, !isVisible && styles.hidden]}>
       <MailboxPane segmentParameter={lastSegment} selectedConnectionId={id} isVisible={isVisible} />
-    </View>
+    </InertView>
   );
 }
 

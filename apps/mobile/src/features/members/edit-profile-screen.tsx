@@ -6,7 +6,7 @@ import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui/screen'
 import { Heading } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { UnsavedChangesGuard } from '../../ui/unsaved-changes-guard';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm } from './use-profile-form';
 import { WritingHabitFields } from './writing-habit-fields';

@@ -4,7 +4,7 @@ import { Tag } from '../../ui/chip';
 import { Card, Row, Section } from '../../ui/layout';
 import { MemberText } from '../../ui/member-text';
 import { fonts } from '../../ui/theme';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { MemberHeading } from './member-heading';
 import { letterLengthOptions, replyRhythmOptions } from './writing-habits';
 

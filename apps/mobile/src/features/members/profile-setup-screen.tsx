@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { useServiceInfo } from '../../api/use-service-info';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { FieldError } from '../../ui/field';
@@ -8,7 +9,6 @@ import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui/screen'
 import { Heading, Text } from '../../ui/text';
 import { PolicyLinks } from '../accounts/policy-links';
 import { SignOutButton } from '../accounts/sign-out-button';
-import { useServiceInfo } from '../accounts/use-me';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm, type ProfileForm } from './use-profile-form';
 

@@ -14,7 +14,7 @@ import { ToastHost } from '../../ui/toast';
 import { UiProvider } from '../../ui/ui-provider';
 import { useAppFonts } from '../../ui/use-app-fonts';
 import { useAccount } from '../accounts/use-account';
-import { OwnMemberContext } from '../accounts/use-me';
+import { OwnMemberContext } from '../accounts/use-own-member';
 import { useStoredMe } from '../accounts/use-stored-me';
 import { RootNavigator } from './root-navigator';
 import { getStage, StageContext } from './stage';

@@ -1,18 +1,17 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { InertView } from '../../ui/inert-view';
 import { HasTabBarContext } from '../../ui/screen';
 import { layoutStyles, useIsWideLayout } from '../../ui/theme';
 import { TabBar } from './main-navigation';
 
 /** In a browser, an inactive tab stays in the document, where the Tab key would reach it. */
 function TabScene({ children }: { children: ReactNode }) {
-  const webProps = { inert: !useIsFocused() };
   return (
-    <View {...webProps} style={layoutStyles.fill}>
+    <InertView isInert={!useIsFocused()} style={layoutStyles.fill}>
       {children}
-    </View>
+    </InertView>
   );
 }
 

@@ -3,12 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import InfinityGlyph from 'lucide-react-native/icons/infinity';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Stamp from 'lucide-react-native/icons/stamp';
+import { useServiceInfo } from '../../api/use-service-info';
 import { formatMoment } from '../../ui/dates';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { layoutStyles } from '../../ui/theme';
-import { useOwnMember, useServiceInfo } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import type { PaywallReason } from './open-paywall';
 import { StyleShowcase } from './style-showcase';
 

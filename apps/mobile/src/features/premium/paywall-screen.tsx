@@ -1,5 +1,5 @@
+import { useServiceInfo } from '../../api/use-service-info';
 import { useServices } from '../../services';
-import { useServiceInfo } from '../accounts/use-me';
 import { PremiumOverview } from './premium-overview';
 import { StorePaywall } from './store-paywall';
 

@@ -1,8 +1,9 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useServiceInfo } from '../../api/use-service-info';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
-import { useOwnMember, useServiceInfo } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { openSubscriptionManagement } from './subscription-rows';
 import { PaywallPitch } from './paywall-pitch';
 

@@ -12,7 +12,7 @@ import { goBack, Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { openPublicPage } from '../accounts/policy-links';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { PaywallPitch } from './paywall-pitch';
 import { PlanPicker } from './plan-picker';
 import { describeCharges } from './plan-text';

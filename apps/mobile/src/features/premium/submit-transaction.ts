@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { callApi } from '../../api/call-api';
 import { invalidateEndpoints } from '../../api/queries';
 import type { StoreTransaction } from '../../services/purchase-provider';
-import { updateOwnMember } from '../accounts/use-me';
+import { updateOwnMember } from '../accounts/use-own-member';
 
 type Submission = Promise<{ isPremium: boolean }>;
 

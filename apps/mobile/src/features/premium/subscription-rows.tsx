@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { useApiQuery } from '../../api/queries';
 import { formatDate } from '../../ui/dates';
 import { ListRow } from '../../ui/list-row';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { openPaywall } from './open-paywall';
 
 export function openSubscriptionManagement(): void {

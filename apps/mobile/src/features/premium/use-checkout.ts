@@ -2,7 +2,7 @@ import { isRefusal, UnreachableError, type PremiumProductId } from '@penpal/cont
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { describeError } from '../../api/error-messages';
 import type { PurchaseProvider, StoreTransaction } from '../../services/purchase-provider';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { submitTransaction } from './submit-transaction';
 
 export type CheckoutAction = { type: 'buy'; planId: PremiumProductId } | { type: 'restore' };

@@ -4,7 +4,7 @@ import Feather from 'lucide-react-native/icons/feather';
 import { describeRefusal } from '../../api/error-messages';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 
 /** The profile's main action, or the reason why there is none. */
 export function ProfileAction({ profile }: { profile: MemberProfile }) {

@@ -10,7 +10,7 @@ import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { goBack, Screen, ScreenFooter, ScreenHeader } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { ProfileCard } from '../members/profile-card';
 import { openSafetySheet } from '../safety/safety-sheet-host';
 import { PostList } from '../square/post-list';

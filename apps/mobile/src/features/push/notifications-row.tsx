@@ -6,7 +6,7 @@ import { SwitchRow } from '../../ui/list-row';
 import { ErrorNotice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { layoutStyles, space } from '../../ui/theme';
-import { useServiceInfo } from '../accounts/use-me';
+import { useHasPush } from './use-has-push';
 import { usePushStatus, useSetPushEnabled } from './use-push-status';
 
 /** For a browser, and for a server without push. */
@@ -25,7 +25,7 @@ function BadgeOnlyRow() {
 }
 
 export function NotificationsRow() {
-  const hasPush = useServiceInfo()?.hasPush;
+  const hasPush = useHasPush();
   const status = usePushStatus();
   const setPushEnabled = useSetPushEnabled();
   if (!hasPush || !status) return <BadgeOnlyRow />;

@@ -5,7 +5,7 @@ import { callApi } from '../../api/call-api';
 import { useIsOnline } from '../../api/connectivity';
 import { useSession } from '../../api/session';
 import { useServices } from '../../services';
-import { useServiceInfo } from '../accounts/use-me';
+import { useHasPush } from './use-has-push';
 import { usePushStatus } from './use-push-status';
 
 const pushDeviceQueryKey = ['pushDevice'];
@@ -29,7 +29,7 @@ function usePushDevice(isEnabled: boolean): PushDevice | undefined {
 
 /** Keeps the server's record of this device in line with its token, permission and switch. */
 export function usePushRegistration(): void {
-  const hasPush = useServiceInfo()?.hasPush === true;
+  const hasPush = useHasPush();
   const isOn = usePushStatus()?.isOn;
   const device = usePushDevice(hasPush && isOn === true);
   const isOnline = useIsOnline();

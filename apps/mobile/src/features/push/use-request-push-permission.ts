@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useAccountStorage } from '../../api/account-storage';
 import { useServices } from '../../services';
-import { useServiceInfo } from '../accounts/use-me';
+import { useHasPush } from './use-has-push';
 import { pushStatusQueryKey } from './use-push-status';
 
 const hasAskedKey = 'push/has-asked';
@@ -9,7 +9,7 @@ const hasAskedKey = 'push/has-asked';
 /** Returns a function to call after each sent letter. Only the first call on a device asks. */
 export function useRequestPushPermission(): () => void {
   const { notifications } = useServices();
-  const hasPush = useServiceInfo()?.hasPush;
+  const hasPush = useHasPush();
   const storage = useAccountStorage();
   const queryClient = useQueryClient();
   return useMutation({

@@ -2,10 +2,10 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Lock from 'lucide-react-native/icons/lock';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { Linking } from 'react-native';
+import { useServiceInfo } from '../../api/use-service-info';
 import { ListRow } from '../../ui/list-row';
 import { showToast } from '../../ui/toast';
 import { openPublicPage } from '../accounts/policy-links';
-import { useServiceInfo } from '../accounts/use-me';
 
 function openMailApp(address: string): void {
   // openURL rejects on a phone that has no mail app.

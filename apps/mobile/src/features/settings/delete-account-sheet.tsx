@@ -4,7 +4,7 @@ import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useLeaveMutation } from '../accounts/use-leave-account';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { openSubscriptionManagement } from '../premium/subscription-rows';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {

@@ -12,7 +12,7 @@ import { Card, Section } from '../../ui/layout';
 import { ListRow, RowGroup } from '../../ui/list-row';
 import { Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 import { Touchable } from '../../ui/touchable';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { DownloadDataRow } from '../export/download-data-row';
 import { IdeasConsentRow } from '../ideas/ideas-consent-row';
 import { MemberHeading } from '../members/member-heading';

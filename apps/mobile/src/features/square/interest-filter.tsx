@@ -8,7 +8,7 @@ import { Chip } from '../../ui/chip';
 import { Column, Row, Section } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { layoutStyles, space } from '../../ui/theme';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 
 interface InterestFilterProps {
   /** Undefined for all posts. */

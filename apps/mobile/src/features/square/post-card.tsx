@@ -13,7 +13,7 @@ import { MemberText } from '../../ui/member-text';
 import { Text } from '../../ui/text';
 import { createStyles, fonts, layoutStyles, space, useIsWideLayout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useOwnMember } from '../accounts/use-me';
+import { useOwnMember } from '../accounts/use-own-member';
 import { MemberHeading } from '../members/member-heading';
 import { PinnedPaper } from './pinned-paper';
 

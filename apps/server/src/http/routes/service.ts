@@ -7,5 +7,5 @@ export const getServiceInfo: Handler<'getServiceInfo'> = ({ config, services }) 
   ideasProviderName: services.topicEngine?.providerName ?? null,
   hasAppleSignIn: services.appleIdentity !== undefined,
   hasPurchases: services.storeVerifier !== undefined,
-  hasPush: services.pushSender !== undefined,
+  pushPlatforms: services.pushSender?.platforms ?? [],
 });

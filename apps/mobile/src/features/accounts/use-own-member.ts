@@ -1,7 +1,7 @@
 import type { OwnMember } from '@penpal/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { updateCachedResponses, useApiQuery } from '../../api/queries';
+import { updateCachedResponses } from '../../api/queries';
 
 export const OwnMemberContext = createContext<OwnMember | null>(null);
 
@@ -17,9 +17,4 @@ export function updateOwnMember(queryClient: QueryClient, changes: Partial<OwnMe
     ...me,
     member: me.member && { ...me.member, ...changes },
   }));
-}
-
-/** The operator's details and the features that are on. Undefined until it has loaded once. */
-export function useServiceInfo() {
-  return useApiQuery('getServiceInfo', {}, { staleTime: 60 * 60 * 1000 }).data;
 }

@@ -3,7 +3,12 @@ import { execaNode } from 'execa';
 import sharp from 'sharp';
 import { respondNormally } from '../apps/server/test/support/openai-double';
 import { createTestDatabaseName } from '../apps/server/test/support/template-database';
-import { dropDatabase, prepareDevDatabase } from '../dev/server/database';
+import {
+  dropDatabase,
+  getDatabaseUrl,
+  prepareDevDatabase,
+  withClient,
+} from '../dev/server/database';
 import { test as baseTest, expect } from './support/fixtures';
 import { signUpOverApi } from './support/production-members';
 import { runCompiledServer, startProductionServer } from './support/production-server';
@@ -187,5 +192,19 @@ test.describe('the production build', { tag: '@production' }, () => {
 
     expect(exitCode).toBe(1);
     expect(stderr).toContain('DATABASE_URL names a dev database');
+  });
+
+  test('start-up refuses a database with the C locale', async ({ server }) => {
+    const databaseName = createTestDatabaseName();
+    await withClient('postgres', (client) =>
+      client.query(`create database ${databaseName} template template0 encoding 'UTF8' locale 'C'`),
+    );
+    const DATABASE_URL = getDatabaseUrl(databaseName);
+
+    const { exitCode, stderr } = await runCompiledServer({ ...server.environment, DATABASE_URL });
+    await dropDatabase(databaseName);
+
+    expect(exitCode).toBe(1);
+    expect(stderr).toContain('needs a UTF-8 locale');
   });
 });

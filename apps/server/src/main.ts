@@ -63,6 +63,16 @@ async function assertProductionDatabase(connectionString: string): Promise<void>
   }
 }
 
+/** Under the C locale, pg_trgm ignores non-ASCII letters, so pasted openers would go unnoticed. */
+async function assertUnicodeLocale(pool: pg.Pool): Promise<void> {
+  const { rowCount } = await pool.query(`select where show_trgm('я') <> '{}'`);
+  if (rowCount === 0) {
+    throw new StartUpError(
+      'The database at DATABASE_URL needs a UTF-8 locale. Create it again with one, such as C.UTF-8.',
+    );
+  }
+}
+
 /** Lets requests and jobs in progress finish before the process exits. */
 function shutDownOnSignals(app: FastifyInstance): void {
   let isShuttingDown = false;
@@ -108,6 +118,7 @@ async function startServer(): Promise<void> {
     webDirectory: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
     consoleDirectory: fileURLToPath(new URL('../../console/dist', import.meta.url)),
   });
+  await assertUnicodeLocale(context.pool);
   const { logger } = context;
   // Node's own report would print the error's message and fields, which the logger leaves out.
   process.on('uncaughtException', (error) => {

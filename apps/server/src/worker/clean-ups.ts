@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { deleteExpiredAppleNonces } from '../features/accounts/apple-nonces';
+import { deleteOldEmptyDrafts } from '../features/desk/drafts';
 import { eraseExpiredEvidence } from '../features/safety/erase-expired-evidence';
 import {
   deleteExpiredAccountRows,
@@ -14,6 +15,7 @@ const cleanUps: ((context: Context) => Promise<unknown>)[] = [
   deleteExpiredRateLimits,
   deleteFailedJobs,
   deleteExpiredAppleNonces,
+  deleteOldEmptyDrafts,
   eraseExpiredEvidence,
 ];
 

@@ -22,9 +22,10 @@ export async function deleteExpiredAccountRows({ db, clock }: Context): Promise<
   await db
     .deleteFrom('refreshTokens')
     .where('usedAt', '<', subDays(now, usedRefreshTokenRetentionDays))
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('refreshTokens as later')
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('refreshTokens as later')
           .select('later.tokenHash')
           .whereRef('later.sessionId', '=', 'refreshTokens.sessionId')
           .whereRef('later.usedAt', '>', 'refreshTokens.usedAt'),

@@ -14,7 +14,7 @@ export function createRunnerOptions(context: Context): RunnerOptions {
     taskList: createTaskList(context),
     noHandleSignals: true,
     // graphile-worker's messages quote the error's message, which may hold an address or a token.
-    logger: new Logger(() => (level, _message, meta) => {
+    logger: new Logger(() => (level: string, _message, meta) => {
       if (level !== 'error') return;
       const job = meta?.job as { task_identifier: string; attempts: number } | undefined;
       context.logger.warn(

@@ -37,10 +37,10 @@ export async function authenticateAccount(context: Context, accessToken: string)
 
   const { email, birthDate, timeZone, pinnedDate, pinnedUntil, memberId } = row;
   const commonFields = { sessionId, timeZone, pinnedDate, pinnedUntil };
-  const account: Account = { ...commonFields, id: accountId, email, birthDate, viewer: null };
+  // The spreads come last: in Node 20, each field added after a leading spread is slow.
+  const account: Account = { id: accountId, email, birthDate, viewer: null, ...commonFields };
   if (memberId && birthDate) {
     account.viewer = {
-      ...commonFields,
       id: memberId,
       accountId,
       birthDate,
@@ -48,6 +48,7 @@ export async function authenticateAccount(context: Context, accessToken: string)
       languages: row.languages ?? [],
       restrictions: row.restrictions,
       premiumUntil: row.premiumUntil,
+      ...commonFields,
     };
   }
   return account;

@@ -38,7 +38,10 @@ export function selectVisiblePosts(db: Database, viewerId: SqlValue<string>) {
 
 export function toPost(row: PostRow, viewerId: string): Post {
   return {
-    ...row,
+    id: row.id,
+    author: row.author,
+    text: row.text,
+    tags: row.tags,
     createdAt: row.createdAt.toISOString(),
     actions: row.author.id === viewerId ? ['delete'] : ['write_about', 'report'],
   };

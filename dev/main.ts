@@ -37,7 +37,9 @@ The first visit bundles the app, which can take a minute.
 
 async function runDevEnvironment(): Promise<void> {
   const isOnLan = parseLanFlag(process.argv.slice(2));
-  const lanAddress = isOnLan ? findLanAddress(networkInterfaces()) : undefined;
+  const lanAddress = isOnLan
+    ? process.env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress(networkInterfaces())
+    : undefined;
   const port = await resolveServerPort(getListenHost(lanAddress));
   const databaseUrl = await prepareDevDatabase(getDevDatabaseName());
   const metroPort = await resolveMetroPort();

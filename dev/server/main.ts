@@ -5,12 +5,15 @@ import { exitOnSignal } from './exit-signals';
 import { resolveServerPort } from './network';
 import { consoleBuildDirectory, webBuildDirectory } from './paths';
 import { exitOnSetupError } from './setup-error';
-import { startSeededServer } from './start-seeded-server';
 
 async function runDevServer(): Promise<void> {
+  const port = await resolveServerPort();
+  const databaseUrl = await prepareDevDatabase(getDevDatabaseName());
+  // Loading the server takes seconds, and a set-up error should not wait for it.
+  const { startSeededServer } = await import('./start-seeded-server');
   const server = await startSeededServer({
-    port: await resolveServerPort(),
-    databaseUrl: await prepareDevDatabase(getDevDatabaseName()),
+    port,
+    databaseUrl,
     webDirectory: existsSync(webBuildDirectory) ? webBuildDirectory : undefined,
     consoleDirectory: existsSync(consoleBuildDirectory) ? consoleBuildDirectory : undefined,
   });

@@ -47,6 +47,7 @@ export function findLanAddress(interfaces: NodeJS.Dict<NetworkInterfaceInfo[]>):
     if (match) return match.address;
   }
   throw new SetupError(
-    "This machine has no private IPv4 address. Join the phone's network, or leave out --lan.",
+    "This machine has no private IPv4 address. Join the phone's network, " +
+      'or set REACT_NATIVE_PACKAGER_HOSTNAME to the address that the phone can reach.',
   );
 }

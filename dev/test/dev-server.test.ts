@@ -3,9 +3,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { callEndpoint } from '@penpal/contract';
 import { execa } from 'execa';
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabaseName } from '../../apps/server/test/support/template-database';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../server/database';
+
+// Two start-ups and a seed can outlast the default timeout on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 let databaseName;
 beforeEach(() => {

@@ -45,7 +45,7 @@ export function useApiPages<Name extends PagedEndpointName>(
     queryFn: ({ pageParam }): Promise<Output<Name>> =>
       callApi(name, { ...input, cursor: pageParam ?? undefined }),
     // Null and not undefined, because the stored cache is JSON.
-    initialPageParam: (input as { cursor?: string }).cursor ?? null,
+    initialPageParam: input.cursor ?? null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
   });
 }

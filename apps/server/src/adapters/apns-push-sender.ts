@@ -27,7 +27,7 @@ function createHttp2Client(origin: URL) {
     : new H2CClient(origin);
 }
 
-export function createApnsPushSender(settings: ApnsSettings): PushSender {
+export function createApnsPushSender(settings: ApnsSettings): Pick<PushSender, 'send'> {
   const { teamId, bundleId, keyId, privateKey, baseUrl = 'https://api.push.apple.com' } = settings;
   const signToken = createSigner({ key: privateKey, algorithm: 'ES256', kid: keyId, iss: teamId });
   // A pool, because one undici client sends one POST at a time.

@@ -41,7 +41,7 @@ function createOAuthClient({ clientEmail, privateKey, tokenUrl }: FcmSettings): 
   return client;
 }
 
-export function createFcmPushSender(settings: FcmSettings): PushSender {
+export function createFcmPushSender(settings: FcmSettings): Pick<PushSender, 'send'> {
   const { projectId, baseUrl = 'https://fcm.googleapis.com' } = settings;
   const sendUrl = new URL(`/v1/projects/${projectId}/messages:send`, baseUrl);
   const oauthClient = createOAuthClient(settings);

@@ -53,6 +53,7 @@ const tablesByFate = {
     'age_refusals',
     'kysely_migration',
     'kysely_migration_lock',
+    'pushed_letters',
     'rate_limits',
     'staff',
     'staff_sessions',

@@ -1,4 +1,4 @@
-import type { Letter, MemberSummary } from '@penpal/contract';
+import type { MemberSummary } from '@penpal/contract';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useEffect, useState } from 'react';

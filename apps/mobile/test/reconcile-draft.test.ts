@@ -74,3 +74,25 @@ test("a device's own upload is no conflict after its response was lost", () => {
     otherVersions: [],
   });
 });
+
+test('a new draft keeps its id when the server holds an earlier, emptied one', () => {
+  const newDraft = { ...editLocally('Hi'), syncedRevision: null };
+
+  expect(reconcileDraft(newDraft, editOnServer(''), 'new-id')).toMatchObject({
+    id: 'draft-id',
+    otherVersions: [],
+  });
+});
+
+test('deleting all the text keeps the chosen stationery', () => {
+  const emptiedDraft = {
+    ...editLocally(''),
+    stationeryId: 'onionskin',
+    pushedRevisions: ['local'],
+  };
+  const serverDraft = { ...baseDraft, body: '', revision: 'local' };
+
+  expect(reconcileDraft(emptiedDraft, serverDraft, 'new-id')).toMatchObject({
+    stationeryId: 'onionskin',
+  });
+});

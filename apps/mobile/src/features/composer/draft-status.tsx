@@ -5,14 +5,14 @@ import { Text } from '../../ui/text';
 import { useOwnMember } from '../accounts/use-own-member';
 import type { DraftEditor } from '../drafts/use-draft-editor';
 
-export function DraftStatus({ editor: { draft, isSaved } }: { editor: DraftEditor }) {
+export function DraftStatus({ editor: { draft, isSaved, isSynced } }: { editor: DraftEditor }) {
   const { lettersLeft } = useOwnMember().quota;
   return (
     <Row gap="sm" isWrapping>
       <CharacterCounter text={draft.body} range={limits.letterBody} />
       {isSaved && draft.body !== '' && (
         <Text variant="caption" color="moss">
-          Saved
+          {isSynced ? 'Saved' : 'Saved here'}
         </Text>
       )}
       {lettersLeft !== null && (

@@ -36,6 +36,16 @@ export const emptyDraftContent: DraftContent = {
   tickedQuestions: [],
 };
 
+export function isDraftEmpty(draft: LocalDraft): boolean {
+  return (
+    draft.body === '' &&
+    draft.stationeryId === defaultStationeryId &&
+    draft.envelopeId === defaultEnvelopeId &&
+    draft.tickedQuestions.length === 0 &&
+    draft.otherVersions.length === 0
+  );
+}
+
 export function hasUnsyncedChange(draft: LocalDraft): boolean {
   return draft.revision !== draft.syncedRevision;
 }

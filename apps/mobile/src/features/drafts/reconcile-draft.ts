@@ -1,9 +1,16 @@
 import type { Draft } from '@penpal/contract';
-import { addOtherVersion, hasUnsyncedChange, type LocalDraft } from './draft';
+import {
+  addOtherVersion,
+  emptyDraftContent,
+  hasUnsyncedChange,
+  isDraftEmpty,
+  type LocalDraft,
+} from './draft';
 
 function adoptServerDraft(localDraft: LocalDraft | null, serverDraft: Draft): LocalDraft {
   return {
     ...serverDraft,
+    ...(serverDraft.body === '' && emptyDraftContent),
     syncedRevision: serverDraft.revision,
     pushedRevisions: [],
     otherVersions: localDraft?.otherVersions ?? [],
@@ -21,14 +28,16 @@ function mergeDrafts(
   serverDraft: Draft,
   unusedId: string,
 ): LocalDraft {
+  if (serverDraft.revision === localDraft?.syncedRevision) return localDraft;
   if (!localDraft || !hasUnsyncedChange(localDraft))
     return adoptServerDraft(localDraft, serverDraft);
-  if (serverDraft.revision === localDraft.syncedRevision) return localDraft;
 
   // Both sides have changed. Text always wins over a send or a discard.
   if (localDraft.body === '') return adoptServerDraft(localDraft, serverDraft);
   const rebasedDraft = { ...localDraft, syncedRevision: serverDraft.revision };
-  if (serverDraft.body === '') return { ...rebasedDraft, id: unusedId };
+  // A draft that never synced has an id of its own, which a send in progress may be using.
+  const hasSpentId = serverDraft.body === '' && localDraft.syncedRevision !== null;
+  if (hasSpentId) return { ...rebasedDraft, id: unusedId };
   return addOtherVersion(rebasedDraft, serverDraft.body);
 }
 
@@ -42,7 +51,6 @@ export function reconcileDraft(
   unusedId: string,
 ): LocalDraft | null {
   const draft = mergeDrafts(acknowledgePush(localDraft, serverDraft), serverDraft, unusedId);
-  const isFinished =
-    draft.body === '' && draft.otherVersions.length === 0 && !hasUnsyncedChange(draft);
+  const isFinished = isDraftEmpty(draft) && !hasUnsyncedChange(draft);
   return isFinished ? null : draft;
 }

@@ -2,7 +2,7 @@ import { isRefusal } from '@penpal/contract';
 import { randomUUID } from 'expo-crypto';
 import { callApi } from '../../api/call-api';
 import { fetchAllItems } from '../../api/queries';
-import { hasUnsyncedChange, type LocalDraft } from './draft';
+import { emptyDraftContent, hasUnsyncedChange, type LocalDraft } from './draft';
 import { listDrafts, type DraftStore } from './draft-store';
 import { reconcileDraft } from './reconcile-draft';
 
@@ -26,7 +26,11 @@ async function pushDraft(store: DraftStore, recipientId: string, onFoundSent: On
     if (!isSent || draft?.body !== pushedDraft.body)
       return reconcileDraft(draft, serverDraft, randomUUID());
     onFoundSent();
-    return reconcileDraft({ ...draft, id: randomUUID(), body: '' }, serverDraft, randomUUID());
+    return reconcileDraft(
+      { ...draft, ...emptyDraftContent, id: randomUUID() },
+      serverDraft,
+      randomUUID(),
+    );
   });
   // After a conflict the draft builds on the server's revision, so it can be pushed again.
   if (serverDraft.revision !== pushedDraft.revision) store.requestPush();
@@ -66,5 +70,7 @@ export async function pullDrafts(store: DraftStore, onFoundSent: OnFoundSent): P
   }
   // An unlisted draft is pushed, not dropped: the response tells whether it was sent or discarded.
   const listedIds = serverDrafts.map((draft) => draft.recipientId);
-  await pushDrafts(store, (draft) => !listedIds.includes(draft.recipientId), onFoundSent);
+  const isUnlisted = (draft: LocalDraft) =>
+    draft.body !== '' && !listedIds.includes(draft.recipientId);
+  await pushDrafts(store, isUnlisted, onFoundSent);
 }

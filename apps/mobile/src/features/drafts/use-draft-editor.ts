@@ -2,7 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAutosave } from '../../ui/use-autosave';
-import { addOtherVersion, emptyDraftContent, type DraftContent, type LocalDraft } from './draft';
+import {
+  addOtherVersion,
+  emptyDraftContent,
+  hasUnsyncedChange,
+  type DraftContent,
+  type LocalDraft,
+} from './draft';
 import { useDraftStore, useStoredDraft, type DraftStore } from './draft-store';
 
 type DraftChanges = Partial<DraftContent & Pick<LocalDraft, 'id' | 'otherVersions'>>;
@@ -110,6 +116,7 @@ export function useDraftEditor(recipientId: string) {
     ...actions,
     draft: { ...emptyDraftContent, otherVersions: [], ...storedDraft, ...unsavedChanges },
     isSaved: storedDraft !== null && unsavedChanges === null,
+    isSynced: storedDraft !== null && !hasUnsyncedChange(storedDraft),
     hasSaveFailed,
   };
 }

@@ -2,6 +2,7 @@ import { createSigner } from 'fast-jwt';
 import { Client, H2CClient, Pool } from 'undici';
 import * as z from 'zod';
 import type { PushSender } from '../services/push-sender';
+import { ProviderError } from './provider-error';
 
 const requestTimeoutMs = 10_000;
 
@@ -60,7 +61,11 @@ export function createApnsPushSender(settings: ApnsSettings): Pick<PushSender, '
 
       const reason = errorResponseSchema.safeParse(responseBody).data?.reason;
       if (response.statusCode === 410 || reason === 'BadDeviceToken') return 'invalid_token';
-      throw new Error(`APNs responded with HTTP ${response.statusCode}, reason ${reason}`);
+      throw new ProviderError(
+        `APNs responded with HTTP ${response.statusCode}, reason ${reason}`,
+        response.statusCode,
+        reason,
+      );
     },
   };
 }

@@ -3,6 +3,7 @@ import { emailSchema } from '@penpal/contract';
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import * as z from 'zod';
 import type { AppleIdentity } from '../services/apple-identity';
+import { ProviderError } from './provider-error';
 
 // A constant, because Apple's discovery document has named an issuer that its tokens did not.
 const appleIssuer = 'https://appleid.apple.com';
@@ -88,7 +89,11 @@ export function createAppleIdentity(settings: AppleIdentitySettings): AppleIdent
       if (!response.ok) {
         const errorCode = await readErrorCode(response);
         if (errorCode === 'invalid_grant') return null;
-        throw new Error(`Apple's /auth/token failed with ${errorCode}`);
+        throw new ProviderError(
+          `Apple's /auth/token failed with ${errorCode}`,
+          response.status,
+          errorCode,
+        );
       }
       const tokens = tokenResponseSchema.parse(await response.json());
       const subject = claimsSchema.shape.sub.parse(decodeJwt(tokens.id_token).sub);
@@ -98,7 +103,12 @@ export function createAppleIdentity(settings: AppleIdentitySettings): AppleIdent
     async revokeRefreshToken(token) {
       const response = await postForm('/auth/revoke', { token, token_type_hint: 'refresh_token' });
       if (!response.ok) {
-        throw new Error(`Apple's /auth/revoke failed with ${await readErrorCode(response)}`);
+        const errorCode = await readErrorCode(response);
+        throw new ProviderError(
+          `Apple's /auth/revoke failed with ${errorCode}`,
+          response.status,
+          errorCode,
+        );
       }
     },
   };

@@ -1,6 +1,7 @@
 import { JWT } from 'google-auth-library';
 import * as z from 'zod';
 import type { PushSender } from '../services/push-sender';
+import { ProviderError } from './provider-error';
 
 const requestTimeoutMs = 10_000;
 
@@ -70,7 +71,11 @@ export function createFcmPushSender(settings: FcmSettings): Pick<PushSender, 'se
         .flatMap((detail) => detail.fieldViolations)
         .some(({ field }) => field === 'message.token');
       if (errorCode === 'UNREGISTERED' || isMalformedToken) return 'invalid_token';
-      throw new Error(`FCM responded with HTTP ${response.status}, errorCode ${errorCode}`);
+      throw new ProviderError(
+        `FCM responded with HTTP ${response.status}, errorCode ${errorCode}`,
+        response.status,
+        errorCode,
+      );
     },
   };
 }

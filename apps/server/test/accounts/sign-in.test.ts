@@ -13,8 +13,8 @@ async function requestSignIn(email = createEmail()) {
 }
 
 function guessWrongCodes({ attemptId, wrongCode }, count) {
-  const guess = () => server.call('signInWithCode', { attemptId, code: wrongCode });
-  return countOutcomes(Array.from({ length: count }, guess));
+  const submitWrongCode = () => server.call('signInWithCode', { attemptId, code: wrongCode });
+  return countOutcomes(Array.from({ length: count }, submitWrongCode));
 }
 
 test('an address signs in to one account whatever its letter case and padding', async () => {

@@ -40,3 +40,14 @@ test('the warning goes when the suspension is lifted', async () => {
 
   expect(await hasScamWarning()).toBe(false);
 });
+
+test('the warning reaches old threads when the scammer signed up again before review', async () => {
+  const { requester: offender, recipient, connectionId: id } = await createPenPals(server);
+  const caseId = await reportTarget(server, recipient, 'user', offender.id);
+  await offender.call('deleteAccount');
+  await createMember(server, { email: offender.email });
+
+  await (await createModerator(server)).decideCase(caseId, 'suspend', 'scam');
+
+  expect((await recipient.call('readThread', { id })).connection.hasScamWarning).toBe(true);
+});

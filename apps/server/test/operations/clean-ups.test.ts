@@ -7,7 +7,7 @@ import { setUpServer } from '../support/set-up-server';
 
 const server = await setUpServer();
 
-async function cleanUpAfter(duration) {
+async function runCleanUpsAfter(duration) {
   server.clock.advance(duration);
   await runCleanUps(server.context);
 }
@@ -48,10 +48,10 @@ test.each([
   await server.db.deleteFrom(table).execute();
   await createRow();
 
-  await cleanUpAfter(lifetime);
+  await runCleanUpsAfter(lifetime);
   expect(await countRows(table)).toBeGreaterThan(0);
 
-  await cleanUpAfter(margin);
+  await runCleanUpsAfter(margin);
   expect(await countRows(table)).toBe(0);
 });
 
@@ -60,7 +60,7 @@ test("a clean-up does not refill today's quota", async () => {
   const [lastRecipient, ...recipients] = await createMembers(server, 4);
   for (const recipient of recipients) await sendLetter(sender, recipient);
 
-  await cleanUpAfter({ hours: 22 });
+  await runCleanUpsAfter({ hours: 22 });
 
   expect(await getOutcome(sendLetter(sender, lastRecipient))).toBe('quota_exceeded');
 });
@@ -73,7 +73,7 @@ test('a session keeps only its current and last used refresh token after 30 days
     server.clock.advance({ minutes: 15 });
   }
 
-  await cleanUpAfter({ days: 31 });
+  await runCleanUpsAfter({ days: 31 });
 
   expect(await countRows('refreshTokens')).toBe(2);
 });
@@ -83,7 +83,7 @@ test('a refresh whose response was lost can be repeated months later', async () 
   const input = { refreshToken, retryId: crypto.randomUUID() };
   await server.call('refreshSession', input);
 
-  await cleanUpAfter({ days: 90 });
+  await runCleanUpsAfter({ days: 90 });
 
   expect(await getOutcome(server.call('refreshSession', input))).toBe('ok');
 });

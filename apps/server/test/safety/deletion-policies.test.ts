@@ -11,7 +11,7 @@ import { setUpServer } from '../support/set-up-server';
 const server = await setUpServer();
 
 /** What deleting an account does to each table. A new table must be added to one of these lists. */
-const tablesByFate = {
+const tablesByDeletionPolicy = {
   /** No row refers to the member afterwards. */
   erased: [
     'accounts',
@@ -135,18 +135,18 @@ async function createActiveMember() {
   return { member, references: [id, accountId, email, displayName, session.id, post.id] };
 }
 
-test('every table has a declared fate', async () => {
-  expect(await listTableNames()).toEqual(Object.values(tablesByFate).flat().sort());
+test('every table has a declared deletion policy', async () => {
+  expect(await listTableNames()).toEqual(Object.values(tablesByDeletionPolicy).flat().sort());
 });
 
 test('deletion leaves references to the member only in the tables declared as kept', async () => {
   const { member, references } = await createActiveMember();
   expect(await listTablesContaining(references)).toEqual(
-    expect.arrayContaining(tablesByFate.erased),
+    expect.arrayContaining(tablesByDeletionPolicy.erased),
   );
 
   await member.call('deleteAccount');
-  expect(await listTablesContaining(references)).toEqual(tablesByFate.kept);
+  expect(await listTablesContaining(references)).toEqual(tablesByDeletionPolicy.kept);
 });
 
 test('after deletion the address is gone, and the name stays only in evidence', async () => {

@@ -174,12 +174,12 @@ describe('underage reports', () => {
         'dismiss',
       );
     }
-    const reportThird = () =>
+    const submitThirdReport = () =>
       getOutcome(reportTarget(server, reporter, 'user', third.id, underage));
 
     server.clock.advance({ days: 89 });
-    expect(await reportThird()).toBe('report_reason_unavailable');
+    expect(await submitThirdReport()).toBe('report_reason_unavailable');
     server.clock.advance({ days: 1 });
-    expect(await reportThird()).toBe('ok');
+    expect(await submitThirdReport()).toBe('ok');
   });
 });

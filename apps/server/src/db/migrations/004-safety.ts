@@ -24,6 +24,8 @@ create table cases (
   -- No foreign key: a case outlives a deleted post or letter.
   target_id uuid not null,
   author_id uuid not null references members,
+  -- The author's ids before they deleted their account and signed up again.
+  former_author_ids uuid[] not null default '{}',
   state text not null default 'open'
     check (state in ('open', 'appealed', 'actioned', 'dismissed')),
   reasons text[] not null default '{}',

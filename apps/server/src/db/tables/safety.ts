@@ -22,6 +22,7 @@ export interface SafetyTables {
     targetType: ReportTargetType;
     targetId: string;
     authorId: string;
+    formerAuthorIds: Generated<string[]>;
     state: Generated<CaseState>;
     /** The reasons of its reports, the most frequent first. */
     reasons: Generated<ReportReason[]>;

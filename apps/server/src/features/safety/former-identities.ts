@@ -72,7 +72,10 @@ export async function storeFormerIdentities(
 
 async function transferUnresolvedCases(transaction: Database, formerId: string, memberId: string) {
   for (const { caseId } of await selectUnresolvedCaseIds(transaction, formerId).execute()) {
-    await updateCase(transaction, caseId, { authorId: memberId });
+    await updateCase(transaction, caseId, {
+      authorId: memberId,
+      formerAuthorIds: sql`former_author_ids || author_id`,
+    });
   }
   // Copied, not moved: the former member's rows keep the scam warning on their old threads.
   const restrictions = await selectInheritedRestrictions(transaction, formerId)

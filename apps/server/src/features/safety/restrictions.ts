@@ -53,15 +53,13 @@ export async function addRestriction(
   now: Date,
 ): Promise<void> {
   const { kind, reason } = restriction;
+  const isScam = kind === 'suspended' && reason === 'scam';
+  // The scam warning must also reach the threads of the author's earlier accounts.
+  const memberIds = [caseRow.authorId, ...(isScam ? caseRow.formerAuthorIds : [])];
+  const row = { ...restriction, caseId: caseRow.id, isScam, createdAt: now };
   await transaction
     .insertInto('restrictions')
-    .values({
-      ...restriction,
-      memberId: caseRow.authorId,
-      caseId: caseRow.id,
-      isScam: kind === 'suspended' && reason === 'scam',
-      createdAt: now,
-    })
+    .values(memberIds.map((memberId) => ({ ...row, memberId })))
     .execute();
   if (kind === 'suspended' || kind === 'hidden')
     await retirePhotoUrl(transaction, caseRow.authorId);

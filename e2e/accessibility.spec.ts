@@ -26,7 +26,7 @@ function listSmallTargets(page) {
     );
 }
 
-async function tabTo(page, control) {
+async function focusControl(page, control) {
   await expect(control).toBeVisible();
   for (let pressCount = 0; pressCount < 100; pressCount++) {
     if (await control.evaluate((element) => element === document.activeElement)) return;
@@ -58,31 +58,31 @@ test.describe('accessibility', { tag: '@a11y' }, () => {
     test.slow();
     await createMember(server, { displayName: 'Ben', interests: ['fiction'] });
     const page = await openApp(null);
-    const pressOn = (control, key = 'Enter') =>
-      tabTo(page, control).then(() => page.keyboard.press(key));
-    const typeInto = (name, text) =>
-      tabTo(page, page.getByRole('textbox', { name })).then(() => page.keyboard.type(text));
+    const pressKeyOnControl = (control, key = 'Enter') =>
+      focusControl(page, control).then(() => page.keyboard.press(key));
+    const typeIntoField = (name, text) =>
+      focusControl(page, page.getByRole('textbox', { name })).then(() => page.keyboard.type(text));
 
-    await typeInto('Email address', 'ada@example.com\n');
+    await typeIntoField('Email address', 'ada@example.com\n');
     await expect(page.getByLabel('Six-digit code')).toBeFocused();
     await page.keyboard.type(`${server.inbox.listMail()[0].code}\n`);
-    await typeInto('Day', '4');
-    await pressOn(getButton(page, /^Month/));
-    await pressOn(page.getByRole('radio', { name: 'May' }), 'Space');
-    await typeInto('Year', '1980\n');
-    await pressOn(getButton(page, /^Yes/));
-    await typeInto('Name', 'Ada');
-    await pressOn(getButton(page, /^Country/));
-    await typeInto('Search', 'peru');
-    await pressOn(page.getByRole('radio', { name: 'Peru' }), 'Space');
-    await pressOn(getButton(page, /^Interests/));
-    await pressOn(page.getByRole('checkbox', { name: 'Fiction', exact: true }), 'Space');
+    await typeIntoField('Day', '4');
+    await pressKeyOnControl(getButton(page, /^Month/));
+    await pressKeyOnControl(page.getByRole('radio', { name: 'May' }), 'Space');
+    await typeIntoField('Year', '1980\n');
+    await pressKeyOnControl(getButton(page, /^Yes/));
+    await typeIntoField('Name', 'Ada');
+    await pressKeyOnControl(getButton(page, /^Country/));
+    await typeIntoField('Search', 'peru');
+    await pressKeyOnControl(page.getByRole('radio', { name: 'Peru' }), 'Space');
+    await pressKeyOnControl(getButton(page, /^Interests/));
+    await pressKeyOnControl(page.getByRole('checkbox', { name: 'Fiction', exact: true }), 'Space');
     await page.keyboard.press('Escape');
-    await pressOn(page.getByRole('checkbox', { name: /I agree/ }), 'Space');
-    await pressOn(getButton(page, /^Save/));
-    await pressOn(page.getByRole('link', { name: 'Ben' }));
-    await pressOn(getButton(page, 'Write a letter'));
-    await typeInto('Your letter', letterText);
+    await pressKeyOnControl(page.getByRole('checkbox', { name: /I agree/ }), 'Space');
+    await pressKeyOnControl(getButton(page, /^Save/));
+    await pressKeyOnControl(page.getByRole('link', { name: 'Ben' }));
+    await pressKeyOnControl(getButton(page, 'Write a letter'));
+    await typeIntoField('Your letter', letterText);
     await page.keyboard.press('Control+Enter');
 
     await expect(page.getByRole('heading', { name: 'Sealed and sent' })).toBeVisible();

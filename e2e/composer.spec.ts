@@ -1,4 +1,4 @@
-import { createMember, expect, sendLetter, test } from './support/fixtures';
+import { createMember, expect, grantPremium, sendLetter, test } from './support/fixtures';
 import { createAdaAndBen } from './support/pen-pals';
 import { getLetterInput, letterText, pressButton } from './support/steps';
 
@@ -44,4 +44,22 @@ test('Discard asks first, then clears the draft', async ({ openApp, server }) =>
   await page.reload();
 
   await expect(getLetterInput(page)).toHaveValue('');
+});
+
+test('a lapsed premium style is reset, and the text stays', async ({ openApp, server }) => {
+  const { ada, replyPath } = await createAdaAndBen(server);
+  await grantPremium(server, ada);
+  const page = await openApp(ada, replyPath);
+  await getLetterInput(page).fill(letterText);
+  await pressButton(page, 'Stationery');
+  await page.getByRole('radio', { name: 'Washi' }).click();
+  await page.keyboard.press('Escape');
+  await grantPremium(server, ada, server.clock.now());
+
+  await pressButton(page, 'Send');
+
+  await expect(page.getByText('we went back to the default')).toBeVisible();
+  await expect(getLetterInput(page)).toHaveValue(letterText);
+  await pressButton(page, 'Stationery');
+  await expect(page.getByRole('radio', { name: 'Cotton' })).toBeChecked();
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createModerator, reportTarget } from '../apps/server/test/support/moderation';
 import { createMember, createMembers, expect, sendLetter, test } from './support/fixtures';
 import { createAdaAndBen } from './support/pen-pals';
 import {
@@ -108,6 +109,37 @@ test.describe('the letterbox', { tag: '@letterbox' }, () => {
     await expect(page.locator('a[href*="example.com"]')).toHaveCount(0);
     await pressButton(page, 'Report');
     await expect(page.getByRole('radio', { name: /scam/i })).toBeChecked();
+  });
+
+  test('a card shows a shared way of life, and the profile shows writing habits', async ({
+    openApp,
+    server,
+  }) => {
+    const lifestyleTags = ['night-owl'];
+    await createMember(server, {
+      lifestyleTags: [...lifestyleTags, 'retired'],
+      letterLength: 'long',
+      replyRhythm: 'weekly',
+    });
+    const page = await openApp(await createMember(server, { lifestyleTags }));
+
+    await page.getByRole('link', { name: /You share Hiking Night owl$/ }).click();
+
+    await expect(page.getByText('Long letters')).toBeVisible();
+    await expect(page.getByText('Replies about weekly')).toBeVisible();
+  });
+
+  test('a thread warns of a pen pal who was suspended for scamming', async ({
+    openApp,
+    server,
+  }) => {
+    const { ada, ben, threadPath } = await createAdaAndBen(server);
+    const caseId = await reportTarget(server, await createMember(server), 'user', ben.id);
+    await (await createModerator(server)).decideCase(caseId, 'suspend', 'scam');
+
+    const page = await openApp(ada, threadPath);
+
+    await expect(page.getByText('We suspended this account for scamming')).toBeVisible();
   });
 
   test('a pen pal sees the return date', async ({ openApp, server }) => {

@@ -71,3 +71,27 @@ test('a member who blocks the reader can still be reported from the open thread'
 
   await expect(getButton(page, /^Report Ben/)).toBeVisible();
 });
+
+const triggersByName = {
+  'returning to the foreground': async (page) => {
+    await page.clock.fastForward(10_000);
+    await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  },
+  polling: (page) => page.clock.fastForward(61_000),
+};
+
+for (const [name, triggerUpdate] of Object.entries(triggersByName)) {
+  test(`a new letter's badge appears by ${name}`, async ({ openApp, server }) => {
+    const { ada, ben } = await createAdaAndBen(server);
+    await sendLetter(ben, ada);
+    const page = await openApp(ada, '/healthz');
+    await page.clock.install();
+    await page.goto('/settings');
+    await expect(page.getByRole('tab', { name: 'Mailbox, 1 new' })).toBeVisible();
+    await sendLetter(ben, ada);
+
+    await triggerUpdate(page);
+
+    await expect(page.getByRole('tab', { name: 'Mailbox, 2 new' })).toBeVisible();
+  });
+}

@@ -11,7 +11,7 @@ async function inspectSheet(page, inspectScreen, buttonName, screenName) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-async function tourSignUp({ openApp, server }, inspectScreen) {
+async function visitSignUpScreens({ openApp, server }, inspectScreen) {
   const page = await openApp(null);
   await inspectScreen(page, 'welcome');
   const { code } = await requestSignInMail(page, server.inbox, 'new@example.com');
@@ -39,7 +39,7 @@ async function tourSignUp({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'not-found');
 }
 
-async function tourDiscovery({ openApp, server }, inspectScreen) {
+async function visitDiscoveryScreens({ openApp, server }, inspectScreen) {
   const { ada } = await createTourData(server);
   const page = await openApp(ada);
   await inspectScreen(page, 'picks');
@@ -57,7 +57,7 @@ async function tourDiscovery({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'post-composer');
 }
 
-async function tourMailbox({ openApp, server }, inspectScreen) {
+async function visitMailboxScreens({ openApp, server }, inspectScreen) {
   const { ada, connectionId, rightToLeftConnectionId } = await createTourData(server);
   const page = await openApp(ada, '/mailbox');
   await inspectScreen(page, 'pen-pals');
@@ -86,7 +86,7 @@ async function tourMailbox({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'search');
 }
 
-async function tourComposer({ openApp, server }, inspectScreen) {
+async function visitComposerScreens({ openApp, server }, inspectScreen) {
   const { ada, penPal, stranger, connectionId } = await createTourData(server);
   const page = await openApp(ada, `/write/${stranger.id}`);
   await inspectScreen(page, 'composer-request');
@@ -113,7 +113,7 @@ async function tourComposer({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'sealed');
 }
 
-async function tourSettings({ openApp, server }, inspectScreen) {
+async function visitSettingsScreens({ openApp, server }, inspectScreen) {
   const { ada } = await createTourData(server);
   const page = await openApp(ada, '/settings');
   await inspectScreen(page, 'settings');
@@ -135,7 +135,7 @@ async function tourSettings({ openApp, server }, inspectScreen) {
   }
 }
 
-async function tourStates({ openApp, server }, inspectScreen) {
+async function visitFailureStates({ openApp, server }, inspectScreen) {
   const { ada } = await createTourData(server);
   const page = await openApp(ada);
   await page.route('**/api/v1/connections?*', (route) =>
@@ -150,12 +150,12 @@ async function tourStates({ openApp, server }, inspectScreen) {
 }
 
 export const toursByName = {
-  'sign-up': tourSignUp,
-  discovery: tourDiscovery,
-  mailbox: tourMailbox,
-  composer: tourComposer,
-  settings: tourSettings,
-  states: tourStates,
+  'sign-up': visitSignUpScreens,
+  discovery: visitDiscoveryScreens,
+  mailbox: visitMailboxScreens,
+  composer: visitComposerScreens,
+  settings: visitSettingsScreens,
+  states: visitFailureStates,
 };
 
 /** Waits until the screen has a control, no spinner, its fonts, and has stopped changing. */

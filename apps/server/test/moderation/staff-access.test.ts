@@ -122,3 +122,12 @@ describe('sessions', () => {
     expect(await getSessionOutcome(token)).toBe('unauthenticated');
   });
 });
+
+test('a session that was created during a removal opens nothing', async () => {
+  const moderator = await createModerator(server);
+  await removeStaff(server.db, moderator.email, server.clock.now());
+
+  const accessToken = await moderator.createAccessToken();
+
+  expect(await getOutcome(server.call('listCases', {}, accessToken))).toBe('unauthenticated');
+});

@@ -21,7 +21,6 @@ export const postInputSchema = z.object({
 });
 
 const postActionSchema = z.enum(['write_about', 'report', 'delete']);
-export type PostAction = z.infer<typeof postActionSchema>;
 
 export const postSchema = z.object({
   id: z.string(),

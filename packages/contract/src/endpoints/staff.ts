@@ -18,7 +18,6 @@ export * from './staff-schemas';
 
 /** `waiting` is every open case and appeal. */
 export const queueStatuses = ['waiting', 'appealed', 'closed'] as const;
-export type QueueStatus = (typeof queueStatuses)[number];
 
 /** With `cookie` delivery, the token is in an HttpOnly cookie instead. */
 const staffSessionSchema = z.object({ accessToken: z.string().optional() });

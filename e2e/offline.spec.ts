@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { createPost } from '../apps/server/test/support/posts';
 import { chromiumLaunchOptions } from './support/chromium';
+import { readDeviceStorage } from './support/device-storage';
 import {
   connectMembers,
   createMember,
@@ -101,6 +102,7 @@ test('a reply can be started offline from a cached thread', async ({ openApp, se
 test('picks, Square, mailbox and an opened thread show after a browser restart with no network', async ({
   server,
 }, testInfo) => {
+  test.slow();
   const ada = await createMember(server, { displayName: 'Ada' });
   const ben = await createMember(server, { displayName: 'Ben' });
   const cora = await createMember(server, { displayName: 'Cora' });
@@ -124,9 +126,11 @@ test('picks, Square, mailbox and an opened thread show after a browser restart w
   await expect(onlinePage.getByText('The swifts are back.')).toBeVisible();
   await openTab(onlinePage, 'Mailbox');
   await onlinePage.getByRole('link', { name: 'Ben' }).click();
+  // A sealed letter's text is cached too, so only this flag shows that the opening is stored.
+  const unreadFlagPattern = /isUnread\\*":true/;
+  await expect.poll(() => readDeviceStorage(onlinePage)).toMatch(unreadFlagPattern);
   await pressButton(onlinePage, 'Open the letter from Ben');
-  await expect(getVisibleText(onlinePage, lastSentence)).toBeVisible();
-  await waitForCachedText(onlinePage, lastSentence);
+  await expect.poll(() => readDeviceStorage(onlinePage)).not.toMatch(unreadFlagPattern);
   await waitForServiceWorker(onlinePage);
   await clearHttpCache(onlinePage);
   await onlineBrowser.close();

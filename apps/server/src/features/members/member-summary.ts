@@ -5,12 +5,17 @@ import { selectVisiblePhotoId } from './visibility';
 
 export const photoPathPrefix = '/photos/';
 
+/** The name in the query's `members` row. */
+export function selectDisplayName() {
+  return sql<string>`case
+    when members.deleted_at is null then members.display_name else ${sql.lit(formerMemberName)}
+  end`;
+}
+
 function listSummaryFields(viewerId: SqlValue<string>) {
   return sql`
     'id', members.id,
-    'displayName', case
-      when members.deleted_at is null then members.display_name else ${sql.lit(formerMemberName)}
-    end,
+    'displayName', ${selectDisplayName()},
     'photoUrl', ${sql.lit(photoPathPrefix)} || ${selectVisiblePhotoId(viewerId)},
     'country', members.country,
     'isFormer', members.deleted_at is not null`;

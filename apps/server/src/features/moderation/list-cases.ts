@@ -3,8 +3,8 @@ import { sql, type InferResult, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
+import { selectDisplayName } from '../members/member-summary';
 import type { Moderator } from '../staff/staff-sessions';
-import { selectDisplayName } from './member-history';
 
 export function selectCaseSummaries(db: Database) {
   return db

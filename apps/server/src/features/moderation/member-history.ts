@@ -1,6 +1,7 @@
-import { formerMemberName, type MemberHistory } from '@penpal/contract';
+import type { MemberHistory } from '@penpal/contract';
 import { sql, type Expression } from 'kysely';
 import type { SqlValue } from '../../db/prepare-query';
+import { selectDisplayName } from '../members/member-summary';
 import { selectRestrictionKinds } from '../members/visibility';
 
 const outcomeCounts = sql`json_build_object(
@@ -8,13 +9,6 @@ const outcomeCounts = sql`json_build_object(
   'actioned', count(*) filter (where state in ('actioned', 'appealed')),
   'dismissed', count(*) filter (where state = 'dismissed')
 )`;
-
-/** The name in the query's `members` row. */
-export function selectDisplayName() {
-  return sql<string>`case
-    when members.deleted_at is null then members.display_name else ${sql.lit(formerMemberName)}
-  end`;
-}
 
 /** The record of the query's `members` row. It holds no address, birth date, letter or draft. */
 export function selectMemberHistory(now: SqlValue<Date>) {

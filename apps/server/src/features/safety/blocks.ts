@@ -1,10 +1,11 @@
-import { formerMemberName, Refusal, type Input } from '@penpal/contract';
+import { Refusal, type Input } from '@penpal/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
 import { endOpenConnection } from '../letters/end-connection';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
+import { selectDisplayName } from '../members/member-summary';
 import { selectVisibleConnections, selectVisibleMembers } from '../members/visibility';
 import { isKnownMember } from './is-known-member';
 
@@ -20,12 +21,11 @@ async function readVisibleName(db: Database, viewerId: string, memberId: string)
     .where('connection.memberId', '=', memberId);
   const member = await db
     .selectFrom('members')
-    .select(['displayName', 'deletedAt'])
+    .select(selectDisplayName().as('displayName'))
     .select((eb) => eb.or([eb.exists(profile), eb.exists(threads)]).as('isVisible'))
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  if (!member.isVisible) return null;
-  return member.deletedAt ? formerMemberName : member.displayName;
+  return member.isVisible ? member.displayName : null;
 }
 
 /** Stores the block and ends the pair's connection. The caller holds `lockMembers` on both. */

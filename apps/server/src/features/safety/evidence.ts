@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { formerMemberName, Refusal, type EvidenceContent } from '@penpal/contract';
+import { Refusal, type EvidenceContent } from '@penpal/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../db/connection';
+import { selectDisplayName } from '../members/member-summary';
 import { selectLettersOfConnection } from '../members/visibility';
 import type { Target } from './cases';
 
@@ -18,11 +19,17 @@ export async function readProfileSnapshot(db: Database, memberId: string): Promi
   const member = await db
     .selectFrom('members')
     .leftJoin('photos', 'photos.memberId', 'members.id')
-    .select(['displayName', 'bio', 'firstLetterQuestion', 'interests', 'jpeg'])
+    .select([
+      selectDisplayName().as('displayName'),
+      'bio',
+      'firstLetterQuestion',
+      'interests',
+      'jpeg',
+    ])
     .where('members.id', '=', memberId)
     .executeTakeFirstOrThrow(createNotFoundRefusal);
   const content = {
-    authorName: member.displayName || formerMemberName,
+    authorName: member.displayName,
     text: member.bio,
     question: member.firstLetterQuestion,
     interests: member.interests,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createModerator, createProfileCase } from '../support/moderation';
@@ -27,6 +28,19 @@ test('each look and decision is logged with codes and ids only', async () => {
     { ...entry, action: 'view_member' },
     { ...entry, action: 'search_members', memberId: null },
   ]);
+});
+
+test("listing a member's cases is logged as a look at the member", async () => {
+  const { author } = await createProfileCase(server);
+
+  await moderator.call('listMemberCases', { id: author.id });
+
+  const { items } = await moderator.call('listAuditEntries', { memberId: author.id });
+  expect(items).toMatchObject([{ action: 'view_member', staffEmail: moderator.email }]);
+});
+
+test('an unknown member has no cases', async () => {
+  expect((await moderator.call('listMemberCases', { id: randomUUID() })).items).toEqual([]);
 });
 
 test('the log pages, and filters by member and to decisions', async () => {

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
 import { selectDisplayName } from '../members/member-summary';
+import { appendAuditEntry } from '../staff/audit-log';
 import type { Moderator } from '../staff/staff-sessions';
 
 export function selectCaseSummaries(db: Database) {
@@ -90,11 +91,21 @@ export function listCases(context: Context, _moderator: Moderator, input: Input<
     : listWaitingCases(query, cursor);
 }
 
-export function listMemberCases(
+export async function listMemberCases(
   context: Context,
-  _moderator: Moderator,
+  moderator: Moderator,
   input: Input<'listMemberCases'>,
 ) {
   const query = selectCaseSummaries(context.db).where('cases.authorId', '=', input.id);
-  return listNewestCases(query, 'cases.queuedAt', input.cursor);
+  const page = await listNewestCases(query, 'cases.queuedAt', input.cursor);
+  // An empty page shows nothing, and its id may be one that the log cannot reference.
+  if (page.items.length > 0) {
+    await appendAuditEntry(context.db, {
+      staffId: moderator.id,
+      action: 'view_member',
+      memberId: input.id,
+      createdAt: context.clock.now(),
+    });
+  }
+  return page;
 }

@@ -41,6 +41,19 @@ test.each([
   expect(['DE', 'DK', 'SG', 'US'].flatMap((country) => findCautions(text, country))).toEqual([]);
 });
 
+test.each([290, 2400])('a phone number is found after %i groups of digits', (groupCount) => {
+  const text = `${'1 '.repeat(groupCount)}and ring 030 901820`;
+
+  expect(findCautions(text, 'DE')).toEqual(['phone']);
+});
+
+test.each([
+  [300, []],
+  [301, ['phone']],
+])('%i groups of digits with no phone number draw %o', (groupCount, expectedCautions) => {
+  expect(findCautions('1 and '.repeat(groupCount), 'DE')).toEqual(expectedCautions);
+});
+
 test('only the reader of a request sees its caution', async () => {
   const [sender, recipient] = await createMembers(server, 2);
 

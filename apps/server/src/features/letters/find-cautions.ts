@@ -19,6 +19,9 @@ const linkWithPathPattern = /[\da-z]{2}\.[a-z]{2,12}\/\w/;
 const datePattern =
   /^\(?(?:(?:1\d|20)\d\d ?[-–/] ?(?:1\d|20)\d\d|\d\d?[./-]\d\d?[./-]\d{4}|\d{4}-\d\d-\d\d)$/;
 
+/** Bounds the phone number search, which parses each group of digits. */
+const maxDigitGroupCount = 300;
+
 const ibanStartPattern = /\b([a-z]{2})\d\d/gi;
 
 const paymentPatterns = [
@@ -48,6 +51,10 @@ function hasIban(text: string): boolean {
 }
 
 function hasPhoneNumber(text: string, senderCountry: string): boolean {
+  // Past the bound the letter draws the caution, so that padding cannot hide a number.
+  const digitGroups = text.match(/\p{Nd}+/gu) ?? [];
+  if (digitGroups.length > maxDigitGroupCount) return true;
+
   const defaultCountry = isSupportedCountry(senderCountry) ? senderCountry : undefined;
   return findPhoneNumbersInText(text, { defaultCountry }).some(
     ({ startsAt, endsAt }) => !datePattern.test(text.slice(startsAt, endsAt)),

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createMember } from '../support/members';
@@ -40,6 +41,12 @@ test('a photo is cropped square', async () => {
   expect(await photo.metadata()).toMatchObject({ format: 'jpeg', width: 512, height: 512 });
 });
 
+test('an AVIF photo is accepted, although it has the container of a HEIC', async () => {
+  const photo = await uploadAndDownload(await createImage(80, 80).avif().toBuffer());
+
+  expect(await photo.metadata()).toMatchObject({ format: 'jpeg' });
+});
+
 test('a photo loses its metadata', async () => {
   const bytes = await createImage(80, 80)
     .withExif({ IFD0: { Artist: 'Ada' } })
@@ -68,6 +75,7 @@ test.each([
     'SVG',
     async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
   ],
+  ['photo_heic', 'HEIC', () => readFile(new URL('fixtures/red-square.heic', import.meta.url))],
   [
     'photo_too_many_pixels',
     '65 megapixels',

@@ -16,13 +16,17 @@ const cursorPattern = /^(\d{1,14})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
 /** One more than a page: the extra row shows that another page follows. */
 export const pageRowLimit = sql.lit(limits.pageSize + 1);
 
-export function encodeCursor(time: Date, id: string): string {
+function encodeCursor(time: Date, id: string): string {
   return `${time.getTime()}_${id}`;
 }
 
 /** A cursor for a newest-first list whose page starts with the rows at `time`. */
 export function encodeCursorAt(time: Date): string {
   return encodeCursor(new Date(time.getTime() + 1), nilId);
+}
+
+export function refuseInvalidCursor(): never {
+  throw new Refusal('invalid_input', { fieldErrors: { cursor: 'This is not a page cursor.' } });
 }
 
 /** Without `cursor`, returns a key before every row, so that all pages share one statement. */
@@ -34,9 +38,7 @@ export function decodeCursor(
     return { cursorTime: new Date(direction === 'desc' ? '9999-01-01' : 0), cursorId: nilId };
   }
   const [, milliseconds, cursorId] = cursorPattern.exec(cursor) ?? [];
-  if (!cursorId) {
-    throw new Refusal('invalid_input', { fieldErrors: { cursor: 'This is not a page cursor.' } });
-  }
+  if (!cursorId) refuseInvalidCursor();
   return { cursorTime: new Date(Number(milliseconds)), cursorId };
 }
 

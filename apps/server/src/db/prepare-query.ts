@@ -16,8 +16,8 @@ export type SqlValue<Value> = Value | Expression<Value>;
 
 export type QueryParameters<Values> = { [Name in keyof Values]-?: Expression<Values[Name]> };
 
-/** Builds queries and subqueries. It has no connection, so it cannot execute them. */
-export const queryBuilder = new Kysely<Tables>({
+/** Builds queries. It has no connection, so it cannot execute them. */
+const queryBuilder = new Kysely<Tables>({
   dialect: {
     createAdapter: () => new PostgresAdapter(),
     createDriver: () => new DummyDriver(),

@@ -5,7 +5,7 @@ import { authenticateAccount, authenticateMember } from '../features/accounts/au
 import type { Visitor } from '../features/accounts/request-sign-in';
 import type { Account, Viewer } from '../features/members/viewer';
 import { authenticateModerator, type Moderator } from '../features/staff/staff-sessions';
-import { readStaffCookie } from './staff-cookie';
+import { staffCookie } from './staff-cookie';
 
 export interface CallersByAccess {
   public: Visitor;
@@ -28,6 +28,6 @@ export async function authenticateCaller(
     case 'member':
       return authenticateMember(context, bearerToken);
     case 'staff':
-      return authenticateModerator(context, bearerToken || readStaffCookie(request));
+      return authenticateModerator(context, bearerToken || staffCookie.readToken(request));
   }
 }

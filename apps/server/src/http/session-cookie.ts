@@ -3,17 +3,13 @@ import { secondsInDay } from 'date-fns/constants';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { sessionDays } from '../features/accounts/sessions';
+import { defineTokenCookie } from './token-cookie';
 
-const cookieName = 'refresh_token';
-const cookiePath = `${apiPrefix}/session`;
-
-export function readSessionCookie(reply: FastifyReply): string | undefined {
-  return reply.request.cookies[cookieName];
-}
-
-export function clearSessionCookie(reply: FastifyReply): void {
-  reply.clearCookie(cookieName, { path: cookiePath });
-}
+export const sessionCookie = defineTokenCookie(
+  'refresh_token',
+  `${apiPrefix}/session`,
+  sessionDays * secondsInDay,
+);
 
 /** For `cookie` delivery, moves the refresh token out of the body, where scripts could read it. */
 export function deliverSession(
@@ -24,12 +20,6 @@ export function deliverSession(
 ): Session {
   if (tokenDelivery === 'body') return session;
   const { refreshToken, ...body } = session;
-  reply.setCookie(cookieName, refreshToken, {
-    path: cookiePath,
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: context.config.publicUrl.startsWith('https:'),
-    maxAge: sessionDays * secondsInDay,
-  });
+  sessionCookie.setToken(context, reply, refreshToken);
   return body;
 }

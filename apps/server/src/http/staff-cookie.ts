@@ -1,19 +1,15 @@
 import { apiPrefix } from '@penpal/contract';
 import { secondsInHour } from 'date-fns/constants';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { staffSessionHours } from '../features/staff/staff-sessions';
+import { defineTokenCookie } from './token-cookie';
 
-const cookieName = 'staff_token';
-const cookiePath = `${apiPrefix}/staff`;
-
-export function readStaffCookie(request: FastifyRequest): string {
-  return request.cookies[cookieName] ?? '';
-}
-
-export function clearStaffCookie(reply: FastifyReply): void {
-  reply.clearCookie(cookieName, { path: cookiePath });
-}
+export const staffCookie = defineTokenCookie(
+  'staff_token',
+  `${apiPrefix}/staff`,
+  staffSessionHours * secondsInHour,
+);
 
 export function deliverStaffToken(
   context: Context,
@@ -22,12 +18,6 @@ export function deliverStaffToken(
   tokenDelivery: 'body' | 'cookie',
 ): { accessToken?: string } {
   if (tokenDelivery === 'body') return { accessToken };
-  reply.setCookie(cookieName, accessToken, {
-    path: cookiePath,
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: context.config.publicUrl.startsWith('https:'),
-    maxAge: staffSessionHours * secondsInHour,
-  });
+  staffCookie.setToken(context, reply, accessToken);
   return {};
 }

@@ -17,7 +17,7 @@ export const signInCodeSchema = z
   .overwrite((code) => code.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, ''))
   .regex(/^\d{6}$/, 'Enter the six digits from the email.');
 
-export const timeZoneSchema = z.string().trim().max(64);
+const timeZoneSchema = z.string().trim().max(64);
 
 /** Browsers get the refresh token in an HttpOnly cookie; phones get it in the response body. */
 export const tokenDeliverySchema = z.enum(['body', 'cookie']).default('body');
@@ -29,7 +29,7 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-const tokenSchema = z.string().trim().max(200);
+export const tokenSchema = z.string().trim().max(200);
 
 export const accountEndpoints = {
   requestSignIn: {

@@ -11,7 +11,7 @@ export type ReportTargetType = (typeof reportTargetTypes)[number];
 export const reportReasons = ['spam', 'scam', 'harassment', 'sexual', 'underage', 'other'] as const;
 export type ReportReason = (typeof reportReasons)[number];
 
-export const contentRestrictionKinds = ['post_hidden', 'letter_hidden', 'photo_removed'] as const;
+const contentRestrictionKinds = ['post_hidden', 'letter_hidden', 'photo_removed'] as const;
 
 /** Restrictions on the whole account, then restrictions on one piece of content. */
 export const noticeKinds = [...restrictionKinds, ...contentRestrictionKinds] as const;

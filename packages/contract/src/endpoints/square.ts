@@ -15,11 +15,6 @@ import { memberSummarySchema } from './members';
 
 const tagListSchema = createIdListSchema(interestIds, 'Choose interests from the list.');
 
-export const postInputSchema = z.object({
-  text: createTextSchema(limits.postText),
-  tags: tagListSchema.max(limits.maxPostTags, `Choose up to ${limits.maxPostTags} interests.`),
-});
-
 const postActionSchema = z.enum(['write_about', 'report', 'delete']);
 
 export const postSchema = z.object({
@@ -37,7 +32,13 @@ export const squareEndpoints = {
     method: 'PUT',
     path: '/posts/:id',
     access: 'member',
-    input: postInputSchema.extend({ id: idSchema, tags: postInputSchema.shape.tags.default([]) }),
+    input: z.object({
+      id: idSchema,
+      text: createTextSchema(limits.postText),
+      tags: tagListSchema
+        .max(limits.maxPostTags, `Choose up to ${limits.maxPostTags} interests.`)
+        .default([]),
+    }),
     output: postSchema,
   },
   listPosts: {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Endpoints } from '../endpoint';
 import { createPageSchema, cursorSchema, emptySchema, idSchema } from '../schemas';
 import { storableTextSchema } from '../text';
-import { emailSchema, signInCodeSchema, tokenDeliverySchema } from './accounts';
+import { emailSchema, signInCodeSchema, tokenDeliverySchema, tokenSchema } from './accounts';
 import { reportReasons, reportTargetTypes } from './safety';
 import {
   auditEntrySchema,
@@ -45,7 +45,7 @@ export const staffEndpoints = {
     method: 'POST',
     path: '/staff/sign-in/link',
     access: 'public',
-    input: z.object({ token: z.string().trim().max(200), tokenDelivery: tokenDeliverySchema }),
+    input: z.object({ token: tokenSchema, tokenDelivery: tokenDeliverySchema }),
     output: staffSessionSchema,
   },
   getStaffSession: {

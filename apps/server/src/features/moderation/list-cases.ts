@@ -1,8 +1,14 @@
-import { Refusal, type CaseSummary, type Input, type Page } from '@penpal/contract';
+import type { CaseSummary, Input, Page } from '@penpal/contract';
 import { sql, type InferResult, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
-import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
+import {
+  buildPage,
+  decodeCursor,
+  isAfterCursor,
+  pageRowLimit,
+  refuseInvalidCursor,
+} from '../../db/paging';
 import { selectDisplayName } from '../members/member-summary';
 import { appendAuditEntry } from '../staff/audit-log';
 import type { Moderator } from '../staff/staff-sessions';
@@ -39,9 +45,7 @@ export function serializeCaseTimes<Row extends CaseSummaryRow>(row: Row) {
 /** A queue cursor is the last row's priority, a colon, and an ordinary (time, id) cursor. */
 function decodeQueueCursor(cursor = '0:') {
   const [, priority, timeCursor] = /^([01]):(.*)$/.exec(cursor) ?? [];
-  if (!priority) {
-    throw new Refusal('invalid_input', { fieldErrors: { cursor: 'This is not a page cursor.' } });
-  }
+  if (!priority) refuseInvalidCursor();
   return { priority: Number(priority), ...decodeCursor(timeCursor, 'asc') };
 }
 

@@ -5,7 +5,7 @@ import { setBirthDate } from '../../features/accounts/set-birth-date';
 import { previewSignInLink, signInWithCode, signInWithLink } from '../../features/accounts/sign-in';
 import { setTimeZone } from '../../features/accounts/time-zone';
 import type { Handlers } from '../handler';
-import { clearSessionCookie, deliverSession, readSessionCookie } from '../session-cookie';
+import { deliverSession, sessionCookie } from '../session-cookie';
 
 export const accountHandlers: Handlers<typeof accountEndpoints> = {
   requestSignIn,
@@ -29,13 +29,13 @@ export const accountHandlers: Handlers<typeof accountEndpoints> = {
     );
   },
   async refreshSession(context, _visitor, input, reply) {
-    const refreshToken = input.refreshToken ?? readSessionCookie(reply) ?? '';
+    const refreshToken = input.refreshToken ?? sessionCookie.readToken(reply.request);
     const session = await refreshSession(context, refreshToken, input.retryId);
     return deliverSession(context, reply, session, input.refreshToken ? 'body' : 'cookie');
   },
   async signOut(context, account, _input, reply) {
     await signOut(context, account);
-    clearSessionCookie(reply);
+    sessionCookie.clearToken(reply);
     return {};
   },
 };

@@ -4,7 +4,7 @@ import { blockMember, listBlocks, unblockMember } from '../../features/safety/bl
 import { createReport } from '../../features/safety/create-report';
 import { appealNotice, listNotices } from '../../features/safety/notices';
 import type { Handlers } from '../handler';
-import { clearSessionCookie } from '../session-cookie';
+import { sessionCookie } from '../session-cookie';
 
 export const safetyHandlers: Handlers<typeof safetyEndpoints> = {
   blockMember,
@@ -15,7 +15,7 @@ export const safetyHandlers: Handlers<typeof safetyEndpoints> = {
   appealNotice,
   async deleteAccount(context, account, _input, reply) {
     await deleteAccount(context, account);
-    clearSessionCookie(reply);
+    sessionCookie.clearToken(reply);
     return {};
   },
 };

@@ -12,7 +12,7 @@ import {
   signInStaffWithLink,
 } from '../../features/staff/staff-sign-in';
 import type { Handlers } from '../handler';
-import { clearStaffCookie, deliverStaffToken } from '../staff-cookie';
+import { deliverStaffToken, staffCookie } from '../staff-cookie';
 
 export const staffHandlers: Handlers<typeof staffEndpoints> = {
   requestStaffSignIn,
@@ -35,7 +35,7 @@ export const staffHandlers: Handlers<typeof staffEndpoints> = {
   },
   async signOutStaff(context, moderator, _input, reply) {
     await deleteStaffSession(context, moderator);
-    clearStaffCookie(reply);
+    staffCookie.clearToken(reply);
     return {};
   },
 };

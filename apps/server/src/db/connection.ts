@@ -1,54 +1,22 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type PostgresPool,
-  type PostgresPoolClient,
-} from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type UnknownRow } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables';
-import { isDatabaseUnavailableError } from './unavailable-error';
+import { wrapPool } from './wrap-pool';
 
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-export const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-
-const maxNamedStatementCount = 500;
-const statementNamesBySql = new Map<string, string>();
-
-function getStatementName(sqlText: string): string | undefined {
-  if (!statementNamesBySql.has(sqlText) && statementNamesBySql.size < maxNamedStatementCount) {
-    statementNamesBySql.set(sqlText, `statement_${statementNamesBySql.size}`);
+/** Renames a row's columns only. The base class also inspects every value and copies each array. */
+class ColumnCamelCasePlugin extends CamelCasePlugin {
+  protected override mapRow(row: UnknownRow): UnknownRow {
+    const renamedRow: UnknownRow = {};
+    for (const column in row) renamedRow[this.camelCase(column)] = row[column];
+    return renamedRow;
   }
-  return statementNamesBySql.get(sqlText);
 }
 
-/** Names each statement: Kysely sends unnamed ones, which PostgreSQL plans on every call. */
-function wrapClient(client: pg.PoolClient): PostgresPoolClient {
-  // After a timeout the connection may still be inside a transaction, so it is never used again.
-  let connectionError: Error | undefined;
-
-  async function query(text: string, values: unknown[]) {
-    if (connectionError) throw connectionError;
-    const name = values.length > 0 ? getStatementName(text) : undefined;
-    try {
-      return await client.query({ text, values, name });
-    } catch (error) {
-      if (isDatabaseUnavailableError(error)) connectionError = error;
-      throw error;
-    }
-  }
-  return { query, release: () => client.release(connectionError) } as unknown as PostgresPoolClient;
-}
-
-function wrapPool(pool: pg.Pool): PostgresPool {
-  return {
-    end: () => pool.end(),
-    connect: async () => wrapClient(await pool.connect()),
-  };
-}
+export const camelCasePlugin = new ColumnCamelCasePlugin();
 
 export interface PoolOptions {
   poolSize?: number;
@@ -64,6 +32,8 @@ export function connectDatabase(
   // A calendar date has no time zone, so it stays a YYYY-MM-DD string.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (date) => date);
+  // Node reads PostgreSQL's format itself, faster than the default parser does.
+  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (time) => new Date(time));
 
   const pool = new pg.Pool({
     connectionString: databaseUrl,

@@ -69,6 +69,28 @@ test('a transaction that the database stops answering leaves no open connection 
   expect(pool.totalCount).toBe(0);
 });
 
+test.each(['UTC', 'Europe/Berlin', 'Asia/Kathmandu', 'America/St_Johns'])(
+  'times are read to the millisecond from a database in %s',
+  async (timeZone) => {
+    const expectedTimes = ['00.000', '00.007', '00.050', '00.500', '59.999'].map(
+      (seconds) => new Date(`2030-01-02T00:04:${seconds}Z`),
+    );
+
+    const { rows } = await server.db.transaction().execute(async (transaction) => {
+      await sql`select set_config('timezone', ${timeZone}, true)`.execute(transaction);
+      return sql`select unnest(${expectedTimes}::timestamptz[]) as time`.execute(transaction);
+    });
+
+    expect(rows.map((row) => row.time)).toEqual(expectedTimes);
+  },
+);
+
+test('column names become camel case, and keys inside JSON values stay', async () => {
+  const { rows } = await sql`select '{"inner_key": 1}'::json as outer_name`.execute(server.db);
+
+  expect(rows).toEqual([{ outerName: { inner_key: 1 } }]);
+});
+
 test('requests beyond a full queue are refused while the queued ones still succeed', async () => {
   const { pool } = server.context;
   const clients = await Promise.all([pool.connect(), pool.connect()]);

@@ -20,7 +20,8 @@
   align-items: center;
   justify-content: space-between;
   min-height: var(--target-size);
-  padding-inline-start: 16px;
+  column-gap: 16px;
+  padding-inline: 16px;
   border: 1px solid var(--moss);
   border-radius: 3px;
   color: var(--moss);
@@ -28,9 +29,14 @@
   overflow-wrap: anywhere;
 }
 
+.last-decision p {
+  padding-block: 8px;
+}
+
 /* Not display: none, because a live region must exist before its text does. */
 .last-decision:empty {
   position: absolute;
+  padding: 0;
   border: 0;
 }
 
@@ -49,9 +55,16 @@
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
-  gap: 8px 40px;
+  gap: 20px 40px;
   padding-block: 10px;
   overflow-wrap: anywhere;
+}
+
+/* Keeps the name on the facts' baseline, with the rest of its target below. */
+.author a {
+  display: block;
+  margin-bottom: -21px;
+  padding-bottom: 21px;
 }
 
 .author dl {
@@ -68,7 +81,8 @@
 
 .reasons {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(9.5rem, 100%), 1fr));
+  min-width: 0;
   padding: 0;
   border: 0;
 }

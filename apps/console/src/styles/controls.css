@@ -4,6 +4,10 @@
 }
 
 a {
+  display: inline-block;
+  align-content: center;
+  min-width: var(--target-size);
+  min-height: var(--target-size);
   color: var(--airmail);
   font-weight: 600;
   text-underline-offset: 3px;
@@ -14,7 +18,7 @@ button,
 select,
 form input {
   min-height: var(--target-size);
-  padding: 0 14px;
+  padding: 0.25em 14px;
   border: 1px solid var(--outline);
   border-radius: 6px;
   background: var(--paper);
@@ -31,12 +35,12 @@ button {
   cursor: pointer;
 }
 
-button:hover {
+button:not(.quiet):hover {
   box-shadow: inset 0 0 0 1px currentcolor;
 }
 
 button:active,
-button:disabled {
+button[aria-disabled='true'] {
   opacity: 0.65;
 }
 
@@ -46,7 +50,12 @@ button.primary {
   color: var(--paper);
 }
 
+button.quiet:hover {
+  text-decoration: underline;
+}
+
 button.quiet {
+  padding: 0;
   border-color: transparent;
   background: none;
 }
@@ -65,6 +74,7 @@ form input[aria-invalid='true'] {
 }
 
 kbd {
+  flex: none;
   min-width: 1.25rem;
   padding-top: 2px;
   border: 1px solid color-mix(in srgb, currentcolor 40%, transparent);
@@ -74,8 +84,16 @@ kbd {
   text-transform: uppercase;
 }
 
+@media (hover: none) {
+  kbd {
+    display: none;
+  }
+}
+
 .field {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  min-width: 0;
   gap: 4px;
 }
 

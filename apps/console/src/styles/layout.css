@@ -6,7 +6,7 @@ main {
 
 main.entry {
   max-width: 34rem;
-  padding-top: 16vh;
+  padding-top: min(16vh, 16vw);
 }
 
 main.entry .paper {
@@ -50,6 +50,7 @@ main.entry .paper {
 
 .columns {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px 24px;
 }
 
@@ -96,19 +97,21 @@ main.entry .paper {
   overflow-wrap: anywhere;
 }
 
-.masthead .postmark {
-  margin-inline-start: 6px;
+.masthead .name {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 10px;
 }
 
 .masthead nav {
   display: flex;
-  flex: 1 0 auto;
-  gap: 20px;
+  flex: 1 1 auto;
+  flex-wrap: wrap;
+  gap: 0 20px;
 }
 
 .masthead nav a {
-  align-content: center;
-  min-height: var(--target-size);
   color: var(--pencil);
   text-decoration: none;
 }
@@ -134,6 +137,7 @@ main.entry .paper {
 
 .divided > * {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 6px;
   padding-block: 14px;
 }
@@ -143,6 +147,14 @@ main.entry .paper {
 }
 
 @media (width < 45rem) {
+  .filters .field {
+    flex-grow: 1;
+  }
+
+  .filters > p {
+    flex-basis: 100%;
+  }
+
   .wide-only {
     display: none;
   }

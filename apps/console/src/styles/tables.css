@@ -10,7 +10,7 @@ table {
 th,
 td {
   height: var(--target-size);
-  padding: 6px 16px;
+  padding: 0 16px;
   text-align: start;
 }
 
@@ -25,6 +25,7 @@ tbody tr:focus-within {
 }
 
 .row-link {
+  min-height: 0;
   color: inherit;
   text-decoration: none;
 }
@@ -38,6 +39,16 @@ tbody tr:focus-within {
 
 td {
   overflow-wrap: anywhere;
+}
+
+@media (width >= 45rem) {
+  td :is(time, .badge) {
+    white-space: nowrap;
+  }
+
+  tr:has(.row-link) td {
+    padding-block: 6px;
+  }
 }
 
 /* On a narrow screen, each row wraps as a line of facts. */
@@ -61,6 +72,15 @@ td {
 
   td:first-child {
     flex-basis: 100%;
+  }
+
+  td[data-label] {
+    flex-basis: 100%;
+  }
+
+  td[data-label]::before {
+    content: attr(data-label) ': ';
+    color: var(--pencil);
   }
 
   td:empty {

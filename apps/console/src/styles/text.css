@@ -1,5 +1,5 @@
 h1 {
-  font: 600 1.75rem/1.3 var(--font-heading);
+  font: 600 clamp(1.25rem, 8vw, 1.75rem) / 1.3 var(--font-heading);
   overflow-wrap: anywhere;
 }
 
@@ -21,7 +21,7 @@ strong {
 }
 
 time {
-  white-space: nowrap;
+  display: inline-block;
 }
 
 dl {
@@ -66,6 +66,7 @@ dt,
 }
 
 .error {
+  scroll-margin: 16px;
   color: var(--wax);
   font-weight: 600;
 }
@@ -81,7 +82,6 @@ dt,
   border: 1px solid var(--outline);
   border-radius: 3px;
   font-size: 0.875rem;
-  white-space: nowrap;
 }
 
 .badge.warning {

@@ -5,8 +5,10 @@ import {
   createProfileCase,
   getPageHeading,
   listNoticeKinds,
+  openCase,
   reportTarget,
   test,
+  waitForCase,
 } from './support/console';
 import { createMember, expect, sendLetter } from './support/fixtures';
 import { getVisibleText, laptopViewport, pressButton } from './support/steps';
@@ -170,4 +172,37 @@ test('a removed moderator is signed out at their next action @console', async ({
 
   await expect(getPageHeading(page)).toHaveText('Staff sign-in');
   expect(await listNoticeKinds(author)).toEqual([]);
+});
+
+test('an expired session is explained, and signing in returns to the case @console', async ({
+  server,
+  moderator,
+  openConsole,
+}) => {
+  const profileCase = await createProfileCase(server);
+  const page = await openCase(openConsole, profileCase);
+  server.clock.advance({ hours: 13 });
+  await pressButton(page, 'Hide');
+  await expect(page.getByRole('alert')).toContainText('Your session has ended');
+
+  const { code } = await requestStaffMail(page, server, moderator.email);
+  await page.getByLabel('Six-digit code').fill(code);
+  await pressButton(page, 'Sign in');
+
+  await waitForCase(page, profileCase);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('a repeated search finds a member who has joined since @console', async ({
+  server,
+  openConsole,
+}) => {
+  const page = await openConsole('/members');
+  await page.getByRole('searchbox').pressSequentially('ray\n');
+  await expect(page.getByRole('status')).toHaveText('Showing 0 members');
+  await createMember(server, { displayName: 'Raymond' });
+
+  await pressButton(page, 'Look up');
+
+  await expect(page.getByRole('link', { name: 'Raymond' })).toBeVisible();
 });

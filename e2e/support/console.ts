@@ -1,5 +1,5 @@
-import { createModerator } from '../../apps/server/test/support/moderation';
-import { test as baseTest } from './fixtures';
+import { createModerator, createProfileCase } from '../../apps/server/test/support/moderation';
+import { expect, test as baseTest } from './fixtures';
 import { laptopViewport } from './steps';
 
 export * from '../../apps/server/test/support/moderation';
@@ -26,4 +26,20 @@ export const test = baseTest.extend({
 
 export function getPageHeading(page) {
   return page.getByRole('heading', { level: 1 });
+}
+
+export async function createCases(server, reasons) {
+  const cases = [];
+  for (const reason of reasons) cases.push(await createProfileCase(server, { reason }));
+  return cases;
+}
+
+export function waitForCase(page, { author }) {
+  return expect(getPageHeading(page)).toHaveText(`Profile of ${author.displayName}`);
+}
+
+export async function openCase(openConsole, profileCase, contextOptions = {}) {
+  const page = await openConsole(`/cases/${profileCase.caseId}`, contextOptions);
+  await waitForCase(page, profileCase);
+  return page;
 }

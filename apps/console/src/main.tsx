@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { BrowserRouter, Link, Route, Routes } from 'react-router';
+import { BrowserRouter, Route, Routes } from 'react-router';
 import { queryClient } from './api/query-client';
 import { AuditLogPage } from './features/audit/audit-log-page';
 import { CasePage } from './features/cases/case-page';
@@ -11,16 +11,7 @@ import { MemberSearchPage } from './features/members/member-search-page';
 import { SignInLinkPage } from './features/session/sign-in-link-page';
 import { StaffLayout } from './features/session/staff-layout';
 import './styles/index.css';
-import { PageHeading } from './ui/page-heading';
-
-function NotFoundPage() {
-  return (
-    <>
-      <PageHeading title="There is no such page" />
-      <Link to="/">Go to the queue</Link>
-    </>
-  );
-}
+import { NotFoundPage } from './ui/placeholders';
 
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no #root element');

@@ -5,7 +5,7 @@ import {
   type Output,
   type RequestInput,
 } from '@penpal/contract';
-import { queryClient, sessionQueryKey } from './query-client';
+import { endSession } from './query-client';
 
 const requestTimeoutMs = 20_000;
 
@@ -20,7 +20,7 @@ export async function callApi<Name extends EndpointName>(
       signal: AbortSignal.timeout(requestTimeoutMs),
     });
   } catch (error) {
-    if (isRefusal(error, 'unauthenticated')) queryClient.setQueryData(sessionQueryKey, null);
+    if (isRefusal(error, 'unauthenticated')) endSession('expired');
     throw error;
   }
 }

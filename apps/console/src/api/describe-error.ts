@@ -3,7 +3,7 @@ import { isRefusal, type RefusalCode } from '@penpal/contract';
 const messagesByRefusalCode: Partial<Record<RefusalCode, string>> = {
   not_found: 'Nothing was found at this address. Check the link.',
   case_changed:
-    'Your decision was not applied: another moderator, a new report or an appeal changed this case first. It is shown as it stands now.',
+    'Your decision was not applied: another decision, a new report or an appeal came first. Read the case again before you decide.',
   unauthenticated: 'Your session has ended. Sign in again.',
   sign_in_expired: 'That code or link has expired or was already used. Ask for a new one.',
   code_wrong: 'That is not the code. Check the latest email and try again.',

@@ -1,10 +1,14 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import type { PagedQuery } from '../api/use-paged-query';
-import { ErrorMessage, QueryPlaceholder } from './query-placeholder';
+import { Button } from './button';
+import { ErrorMessage } from './error-message';
+import { EmptyState, QueryPlaceholder } from './placeholders';
 import { useShortcut } from './shortcuts';
 
 export interface Column<Item> {
   header: string;
+  /** Repeats the header in each cell on a narrow screen, which has no header row. */
+  hasInlineLabel?: boolean;
   renderCell: (item: Item) => ReactNode;
 }
 
@@ -20,6 +24,7 @@ interface PagedTableProps<Item> {
 export function PagedTable<Item extends { id: string }>(props: PagedTableProps<Item>) {
   const { label, query, columns } = props;
   const bodyRef = useRef<HTMLTableSectionElement>(null);
+  const firstNewRowIndexRef = useRef<number>(undefined);
 
   function moveFocus(offset: number) {
     const rows = Array.from(bodyRef.current?.querySelectorAll('tr:has(a)') ?? []);
@@ -29,17 +34,34 @@ export function PagedTable<Item extends { id: string }>(props: PagedTableProps<I
   useShortcut('j', () => moveFocus(1));
   useShortcut('k', () => moveFocus(-1));
 
+  function showMore() {
+    firstNewRowIndexRef.current = query.data?.length;
+    void query.fetchNextPage();
+  }
+
+  // "Show more" moves down or disappears, so the focus continues at the first new row.
+  useEffect(() => {
+    const rowIndex = firstNewRowIndexRef.current;
+    if (rowIndex === undefined) return;
+    firstNewRowIndexRef.current = undefined;
+    bodyRef.current?.rows[rowIndex]?.querySelector('a')?.focus();
+  }, [query.data]);
+
   if (!query.data) return <QueryPlaceholder query={query} />;
+  // A query keeps its error during the next attempt, and a repeated error must be announced again.
+  const error = query.isFetching ? null : query.error;
+  const refreshError = query.isRefetchError && <ErrorMessage error={error} />;
   if (query.data.length === 0) {
     return (
-      <div className="paper placeholder">
-        <p className="name">{props.emptyTitle}</p>
-        <p className="muted">{props.emptyHint}</p>
-      </div>
+      <>
+        {refreshError}
+        <EmptyState title={props.emptyTitle} hint={props.emptyHint} />
+      </>
     );
   }
   return (
     <>
+      {refreshError}
       <div className="paper table-frame">
         <table aria-label={label}>
           <thead>
@@ -54,23 +76,21 @@ export function PagedTable<Item extends { id: string }>(props: PagedTableProps<I
           <tbody ref={bodyRef}>
             {query.data.map((item) => (
               <tr key={item.id}>
-                {columns.map(({ header, renderCell }) => (
-                  <td key={header}>{renderCell(item)}</td>
+                {columns.map(({ header, hasInlineLabel, renderCell }) => (
+                  <td key={header} data-label={hasInlineLabel ? header : undefined}>
+                    {renderCell(item)}
+                  </td>
                 ))}
               </tr>
             ))}
           </tbody>
         </table>
       </div>
-      <ErrorMessage error={query.error} />
+      {query.isFetchNextPageError && <ErrorMessage error={error} />}
       {query.hasNextPage && (
-        <button
-          className="centered"
-          disabled={query.isFetching}
-          onClick={() => void query.fetchNextPage()}
-        >
+        <Button className="centered" isBusy={query.isFetching} onClick={showMore}>
           Show more
-        </button>
+        </Button>
       )}
     </>
   );

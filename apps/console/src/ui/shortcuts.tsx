@@ -1,8 +1,41 @@
-import { createContext, useContext, type ComponentProps } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { useHotkeys } from 'react-hotkeys-hook';
+import { Button, type ButtonProps } from './button';
+
+const settingStorageKey = 'console/shortcuts';
+
+interface ShortcutsSetting {
+  isEnabled: boolean;
+  saveSetting: (isEnabled: boolean) => void;
+}
+
+const ShortcutsContext = createContext<ShortcutsSetting>({ isEnabled: true, saveSetting() {} });
 
 /** Single-key shortcuts can be turned off, because speech input triggers them by accident. */
-export const ShortcutsEnabledContext = createContext(true);
+export function ShortcutsProvider({ children }: { children: ReactNode }) {
+  const [isEnabled, setIsEnabled] = useState(
+    () => localStorage.getItem(settingStorageKey) !== 'off',
+  );
+  function saveSetting(isEnabled: boolean) {
+    localStorage.setItem(settingStorageKey, isEnabled ? 'on' : 'off');
+    setIsEnabled(isEnabled);
+  }
+  return <ShortcutsContext value={{ isEnabled, saveSetting }}>{children}</ShortcutsContext>;
+}
+
+export function ShortcutsCheckbox() {
+  const { isEnabled, saveSetting } = useContext(ShortcutsContext);
+  return (
+    <label className="choice">
+      <input
+        type="checkbox"
+        checked={isEnabled}
+        onChange={(event) => saveSetting(event.target.checked)}
+      />
+      Shortcuts
+    </label>
+  );
+}
 
 /** A held key must not decide the next case too, and Ctrl+S must not suspend anyone. */
 function isUnintendedPress(event: KeyboardEvent): boolean {
@@ -14,7 +47,7 @@ function isTextEntry({ target }: KeyboardEvent): boolean {
 }
 
 export function useShortcut(key: string, onPress: () => void, isEnabled = true): void {
-  const areShortcutsEnabled = useContext(ShortcutsEnabledContext);
+  const areShortcutsEnabled = useContext(ShortcutsContext).isEnabled;
   useHotkeys(key, onPress, {
     enabled: isEnabled && areShortcutsEnabled,
     // By character, not by physical key, so that the labels hold on every keyboard layout.
@@ -26,17 +59,17 @@ export function useShortcut(key: string, onPress: () => void, isEnabled = true):
 }
 
 export function KeyHint({ shortcut }: { shortcut: string }) {
-  return useContext(ShortcutsEnabledContext) ? <kbd aria-hidden>{shortcut}</kbd> : null;
+  return useContext(ShortcutsContext).isEnabled ? <kbd aria-hidden>{shortcut}</kbd> : null;
 }
 
-type ShortcutButtonProps = ComponentProps<'button'> & { shortcut: string; onClick: () => void };
+type ShortcutButtonProps = ButtonProps & { shortcut: string; onClick: () => void };
 
 export function ShortcutButton({ shortcut, children, ...buttonProps }: ShortcutButtonProps) {
-  useShortcut(shortcut, buttonProps.onClick, !buttonProps.disabled);
+  useShortcut(shortcut, buttonProps.onClick, !buttonProps.isBusy);
   return (
-    <button aria-keyshortcuts={shortcut} {...buttonProps}>
+    <Button aria-keyshortcuts={shortcut} {...buttonProps}>
       {children}
       <KeyHint shortcut={shortcut} />
-    </button>
+    </Button>
   );
 }

@@ -1,5 +1,6 @@
 import { useId, useState, type ComponentProps, type SyntheticEvent } from 'react';
-import { ErrorMessage } from './query-placeholder';
+import { Button } from './button';
+import { ErrorMessage } from './error-message';
 
 interface SingleFieldFormProps {
   label: string;
@@ -34,9 +35,9 @@ export function SingleFieldForm({ error = null, ...props }: SingleFieldFormProps
           aria-describedby={error ? errorId : undefined}
           {...props.inputProps}
         />
-        <button className="primary" disabled={props.isPending}>
+        <Button className="primary" isBusy={props.isPending}>
           {props.submitLabel}
-        </button>
+        </Button>
       </div>
       <ErrorMessage id={errorId} error={error} />
     </form>

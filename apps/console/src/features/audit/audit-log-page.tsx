@@ -51,7 +51,7 @@ export function AuditLogPage() {
         <UrlFilter
           name="scope"
           label="Show"
-          defaultLabel="Looks and decisions"
+          defaultLabel="All entries"
           values={scopes}
           labels={{ decisions: 'Decisions only' }}
         />

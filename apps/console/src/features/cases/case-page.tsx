@@ -1,9 +1,10 @@
 import type { CaseDetail } from '@penpal/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useParams } from 'react-router';
+import { useLocation, useParams } from 'react-router';
+import { ErrorMessage } from '../../ui/error-message';
 import { restrictionLabels } from '../../ui/labels';
 import { PageHeading } from '../../ui/page-heading';
-import { ErrorMessage, QueryPlaceholder } from '../../ui/query-placeholder';
+import { PagePlaceholder } from '../../ui/placeholders';
 import { ShortcutButton } from '../../ui/shortcuts';
 import { RelativeTime } from '../../ui/time';
 import {
@@ -41,11 +42,11 @@ function CaseView({ detail }: { detail: CaseDetail }) {
   return (
     <>
       <PageHeading title={getCaseTitle(detail)}>
-        <ShortcutButton shortcut="q" disabled={isBusy} onClick={() => void openQueue()}>
+        <ShortcutButton shortcut="q" isBusy={isBusy} onClick={() => void openQueue()}>
           Back to the queue
         </ShortcutButton>
-        <ShortcutButton shortcut="n" disabled={isBusy} onClick={() => skip.mutate()}>
-          Skip
+        <ShortcutButton shortcut="n" isBusy={isBusy} onClick={() => skip.mutate()}>
+          {detail.closedAt ? 'Next case' : 'Skip'}
         </ShortcutButton>
       </PageHeading>
       <p className="row">
@@ -56,7 +57,7 @@ function CaseView({ detail }: { detail: CaseDetail }) {
         <ReasonBadges reasons={detail.reasons} />
         <ActiveRestrictions detail={detail} />
       </p>
-      <ErrorMessage error={decide.error} />
+      <ErrorMessage error={skip.error} />
       <AuthorSection detail={detail} />
       <div className="columns">
         <div className="stack">
@@ -67,7 +68,12 @@ function CaseView({ detail }: { detail: CaseDetail }) {
           <DecisionsSection detail={detail} />
         </div>
         <div className="sticky">
-          <DecisionPanel detail={detail} isDisabled={isBusy} onDecide={decide.mutate} />
+          <DecisionPanel
+            detail={detail}
+            isBusy={isBusy}
+            error={decide.error}
+            onDecide={decide.mutate}
+          />
         </div>
       </div>
     </>
@@ -76,14 +82,16 @@ function CaseView({ detail }: { detail: CaseDetail }) {
 
 export function CasePage() {
   const { id = '' } = useParams();
+  const location = useLocation();
   const query = useQuery(getCaseQuery(id));
   return (
     <>
       <LastDecisionNotice />
       {query.isSuccess ? (
-        <CaseView key={id} detail={query.data} />
+        // Each decision navigates, so the key also resets the focus when the case stays open.
+        <CaseView key={location.key} detail={query.data} />
       ) : (
-        <QueryPlaceholder query={query} />
+        <PagePlaceholder title="Case" query={query} />
       )}
     </>
   );

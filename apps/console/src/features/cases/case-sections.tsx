@@ -1,15 +1,10 @@
 import type { CaseDetail } from '@penpal/contract';
 import { Link } from 'react-router';
-import {
-  auditActionLabels,
-  describeOutcomes,
-  formatCount,
-  reasonLabels,
-  restrictionLabels,
-} from '../../ui/labels';
+import { describeOutcomes, formatCount, restrictionLabels } from '../../ui/labels';
 import { Section } from '../../ui/section';
 import { AbsoluteTime, RelativeTime } from '../../ui/time';
 import { ReasonBadges } from './case-table';
+import { DecisionSummary } from './decision-summary';
 import { MemberHistoryList } from './member-history-list';
 import { SnapshotSheet } from './snapshot-sheet';
 
@@ -89,19 +84,15 @@ export function ReportsSection({ detail }: SectionProps) {
 }
 
 export function DecisionsSection({ detail }: SectionProps) {
-  if (detail.decisions.length === 0) return null;
+  // The latest decision is in the decision panel.
+  const earlierDecisions = detail.decisions.slice(1);
+  if (earlierDecisions.length === 0) return null;
   return (
     <Section title="Earlier decisions">
       <ul className="paper divided">
-        {detail.decisions.map(({ id, action, reason, staffEmail, createdAt }) => (
-          <li key={id}>
-            <p>
-              <strong>{auditActionLabels[action]}</strong>
-              {reason && ` · ${reasonLabels[reason]}`}
-            </p>
-            <p className="caption">
-              {staffEmail} · <AbsoluteTime value={createdAt} />
-            </p>
+        {earlierDecisions.map((decision) => (
+          <li key={decision.id}>
+            <DecisionSummary decision={decision} />
           </li>
         ))}
       </ul>

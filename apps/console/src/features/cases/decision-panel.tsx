@@ -7,11 +7,14 @@ import {
   type ClearanceReason,
   type Decision,
   type DecisionAction,
+  type DecisionReason,
   type ReportReason,
 } from '@penpal/contract';
 import { useState } from 'react';
+import { ErrorMessage } from '../../ui/error-message';
 import { Section } from '../../ui/section';
 import { ShortcutButton } from '../../ui/shortcuts';
+import { DecisionSummary } from './decision-summary';
 import { ReasonPicker } from './reason-picker';
 
 const buttonsByAction: Record<DecisionAction, { label: string; shortcut: string }> = {
@@ -30,21 +33,30 @@ const suspensionHintsByReason: Partial<Record<ReportReason, string>> = {
   underage: "Only a suspension stops all of this member's letters.",
 };
 
-function getDefaultViolation({ reasons }: CaseDetail): ReportReason {
+function isReportReason(reason: DecisionReason | null): reason is ReportReason {
+  return reportReasons.some((reportReason) => reportReason === reason);
+}
+
+/** A decided case continues with the rule that a moderator chose, not the one that was reported. */
+function getDefaultViolation({ state, reasons, decisions }: CaseDetail): ReportReason {
+  const decidedViolation = decisions.map(({ reason }) => reason).find(isReportReason);
+  if (state !== 'open' && decidedViolation) return decidedViolation;
   return reasons.includes('underage') ? 'underage' : (reasons[0] ?? 'other');
 }
 
 interface DecisionPanelProps {
   detail: CaseDetail;
-  isDisabled: boolean;
+  isBusy: boolean;
+  error: Error | null;
   onDecide: (decision: Decision) => void;
 }
 
 /** Both reasons start at the likeliest choice, so that most cases take one key. */
-export function DecisionPanel({ detail, isDisabled, onDecide }: DecisionPanelProps) {
+export function DecisionPanel({ detail, isBusy, error, onDecide }: DecisionPanelProps) {
   const [violation, setViolation] = useState(getDefaultViolation(detail));
   const [clearance, setClearance] = useState<ClearanceReason>('no_violation');
 
+  const [latestDecision] = detail.decisions;
   const suspensionHint = suspensionHintsByReason[violation];
   const isAllowed = (action: DecisionAction) => detail.actions.includes(action);
   const enforcements = enforcementActions
@@ -60,7 +72,7 @@ export function DecisionPanel({ detail, isDisabled, onDecide }: DecisionPanelPro
       <ShortcutButton
         key={decision.action}
         shortcut={shortcut}
-        disabled={isDisabled}
+        isBusy={isBusy}
         onClick={() => onDecide(decision)}
       >
         {label}
@@ -70,7 +82,9 @@ export function DecisionPanel({ detail, isDisabled, onDecide }: DecisionPanelPro
 
   return (
     <Section title="Decision">
+      <ErrorMessage error={error} />
       <div className="paper divided">
+        {latestDecision && <DecisionSummary decision={latestDecision} />}
         {enforcements.length > 0 && (
           <div>
             <ReasonPicker

@@ -1,4 +1,4 @@
-import { useParams } from 'react-router';
+import { NavigationType, useNavigationType, useParams } from 'react-router';
 import { ShortcutButton } from '../../ui/shortcuts';
 import { useQueueNavigation } from './use-queue-navigation';
 
@@ -6,10 +6,13 @@ import { useQueueNavigation } from './use-queue-navigation';
 export function LastDecisionNotice() {
   const { id: currentCaseId } = useParams();
   const { lastDecision, openCase } = useQueueNavigation();
+  const isOnDecidedCase = lastDecision?.caseId === currentCaseId;
+  // After Back, the case may have had later decisions, which the notice would contradict.
+  const isOutdated = useNavigationType() === NavigationType.Pop && isOnDecidedCase;
   return (
     <div role="status" className="last-decision">
-      {lastDecision && <p>{lastDecision.description}</p>}
-      {lastDecision && lastDecision.caseId !== currentCaseId && (
+      {lastDecision && !isOutdated && <p>{lastDecision.description}</p>}
+      {lastDecision && !isOnDecidedCase && (
         <ShortcutButton
           shortcut="b"
           className="quiet"

@@ -1,6 +1,7 @@
 import { reportReasons, reportTargetTypes } from '@penpal/contract';
 import { callApi } from '../../api/call-api';
 import { usePagedQuery } from '../../api/use-paged-query';
+import { Button } from '../../ui/button';
 import { reasonLabels, targetTypeLabels } from '../../ui/labels';
 import { PageHeading } from '../../ui/page-heading';
 import { ShortcutButton } from '../../ui/shortcuts';
@@ -10,11 +11,15 @@ import { LastDecisionNotice } from './last-decision-notice';
 import { useQueueFilters } from './use-queue-filters';
 import { useQueueNavigation } from './use-queue-navigation';
 
+const emptyQueuePollIntervalMs = 30_000;
+
 export function QueuePage() {
   const filters = useQueueFilters();
   const { openCase } = useQueueNavigation();
-  const cases = usePagedQuery(['cases', filters], (cursor) =>
-    callApi('listCases', { ...filters, cursor }),
+  const cases = usePagedQuery(
+    ['cases', filters],
+    (cursor) => callApi('listCases', { ...filters, cursor }),
+    { emptyPollIntervalMs: emptyQueuePollIntervalMs },
   );
   const firstCase = cases.data?.[0];
   const isFiltered = Object.values(filters).some(Boolean);
@@ -23,13 +28,14 @@ export function QueuePage() {
     <>
       <LastDecisionNotice />
       <PageHeading title="Queue">
-        <button disabled={cases.isFetching} onClick={() => void cases.refetch()}>
+        <Button isBusy={cases.isFetching} onClick={() => void cases.refetch()}>
           Refresh
-        </button>
+        </Button>
         {firstCase && (
           <ShortcutButton
             shortcut="n"
             className="primary"
+            isBusy={cases.isRefetching}
             onClick={() => void openCase(firstCase.id)}
           >
             Open the first case
@@ -40,7 +46,7 @@ export function QueuePage() {
         <UrlFilter
           name="status"
           label="Show"
-          defaultLabel="Everything waiting"
+          defaultLabel="All waiting"
           values={['appealed', 'closed']}
           labels={{ appealed: 'Appeals only', closed: 'Closed cases' }}
         />

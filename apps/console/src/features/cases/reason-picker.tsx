@@ -1,5 +1,6 @@
 import { decisionReasons, type DecisionReason } from '@penpal/contract';
-import { useId } from 'react';
+import { useId, type MouseEvent } from 'react';
+import { isRepeatedClick } from '../../ui/button';
 import { reasonLabels } from '../../ui/labels';
 import { KeyHint, useShortcut } from '../../ui/shortcuts';
 
@@ -10,11 +11,15 @@ interface ReasonOptionProps {
   onSelect: () => void;
 }
 
+function ignoreRepeatedClick(event: MouseEvent) {
+  if (isRepeatedClick(event)) event.preventDefault();
+}
+
 function ReasonOption({ groupName, reason, isSelected, onSelect }: ReasonOptionProps) {
   const shortcut = String(decisionReasons.indexOf(reason) + 1);
   useShortcut(shortcut, onSelect);
   return (
-    <label className="choice">
+    <label className="choice" onClick={ignoreRepeatedClick}>
       <input
         type="radio"
         name={groupName}

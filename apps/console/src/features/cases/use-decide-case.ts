@@ -1,7 +1,7 @@
 import { isRefusal, type CaseDetail, type Decision } from '@penpal/contract';
 import { queryOptions, useMutation } from '@tanstack/react-query';
 import { callApi } from '../../api/call-api';
-import { queryClient } from '../../api/query-client';
+import { dropCachedLists, queryClient } from '../../api/query-client';
 import { auditActionLabels, reasonLabels } from '../../ui/labels';
 import { getCaseTitle } from './case-table';
 import { useQueueNavigation } from './use-queue-navigation';
@@ -22,7 +22,10 @@ export function useDecideCase(detail: CaseDetail) {
       const description = `${auditActionLabels[action]} (${reasonLabels[reason]}): ${getCaseTitle(detail)}`;
       const lastDecision = { caseId: id, description };
       const isClosed = state === 'actioned' || state === 'dismissed';
-      if (isClosed && detail.closedAt === null) return finishCase(lastDecision);
+      if (isClosed && detail.closedAt === null) {
+        dropCachedLists();
+        return finishCase(lastDecision);
+      }
       await reloadCase();
       await openCase(id, lastDecision);
     },

@@ -1,5 +1,6 @@
 import { useLocation, useNavigate } from 'react-router';
 import { callApi } from '../../api/call-api';
+import type { ReturnState } from '../../ui/use-page-position';
 import { useQueueFilters, type QueueFilters } from './use-queue-filters';
 
 export interface LastDecision {
@@ -8,7 +9,7 @@ export interface LastDecision {
 }
 
 /** Kept in the history entry, so that it survives a reload and follows Back and Forward. */
-interface ReviewState {
+interface ReviewState extends ReturnState {
   skippedIds?: string[];
   lastDecision?: LastDecision;
 }
@@ -31,26 +32,37 @@ export function useQueueNavigation() {
   const filters = useQueueFilters();
   const { skippedIds = [], lastDecision } = (location.state ?? {}) as ReviewState;
 
-  function openPath(pathname: string, state: ReviewState = {}) {
-    return navigate({ pathname, search: location.search }, { state: { skippedIds, ...state } });
+  function openPath(pathname: string, state: ReviewState) {
+    return navigate(
+      { pathname, search: location.search },
+      { state: { skippedIds, ...state }, replace: pathname === location.pathname },
+    );
   }
 
-  async function openNextCase(state: ReviewState) {
-    // If the request fails, the queue page opens, repeats it and shows the error.
-    const caseId = await findNextCaseId(filters, state.skippedIds ?? skippedIds).catch(
-      () => undefined,
-    );
-    await (caseId
+  function openCaseOrQueue(caseId: string | undefined, state: ReviewState) {
+    return caseId
       ? openPath(`/cases/${caseId}`, state)
-      : openPath('/', { ...state, skippedIds: [] }));
+      : openPath('/', { ...state, skippedIds: [] });
+  }
+
+  async function finishCase(lastDecision: LastDecision) {
+    // The decision is stored. If this request fails, the queue repeats it and shows the error.
+    const nextCaseId = await findNextCaseId(filters, skippedIds).catch(() => undefined);
+    await openCaseOrQueue(nextCaseId, { lastDecision });
+  }
+
+  async function skipCase(caseId: string) {
+    const nextSkippedIds = [...skippedIds, caseId];
+    const nextCaseId = await findNextCaseId(filters, nextSkippedIds);
+    await openCaseOrQueue(nextCaseId, { skippedIds: nextSkippedIds });
   }
 
   return {
     lastDecision,
     openCase: (caseId: string, lastDecision?: LastDecision) =>
       openPath(`/cases/${caseId}`, { lastDecision }),
-    openQueue: () => openPath('/', { skippedIds: [] }),
-    finishCase: (lastDecision: LastDecision) => openNextCase({ lastDecision }),
-    skipCase: (caseId: string) => openNextCase({ skippedIds: [...skippedIds, caseId] }),
+    openQueue: () => openPath('/', { skippedIds: [], isReturning: true }),
+    finishCase,
+    skipCase,
   };
 }

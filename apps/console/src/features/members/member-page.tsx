@@ -2,8 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { Link, useNavigate, useParams } from 'react-router';
 import { callApi } from '../../api/call-api';
 import { usePagedQuery } from '../../api/use-paged-query';
+import { Button } from '../../ui/button';
+import { ErrorMessage } from '../../ui/error-message';
 import { PageHeading } from '../../ui/page-heading';
-import { ErrorMessage, QueryPlaceholder } from '../../ui/query-placeholder';
+import { PagePlaceholder } from '../../ui/placeholders';
 import { Section } from '../../ui/section';
 import { CaseTable } from '../cases/case-table';
 import { MemberHistoryList } from '../cases/member-history-list';
@@ -24,20 +26,16 @@ export function MemberPage() {
     onSuccess: ({ caseId }) => navigate(`/cases/${caseId}`),
   });
 
-  if (!record.data) return <QueryPlaceholder query={record} />;
+  if (!record.data) return <PagePlaceholder title="Member" query={record} />;
   const { history, profile } = record.data;
   return (
     <>
       <PageHeading title={history.displayName}>
         <Link to={`/audit-log?memberId=${history.id}`}>Audit log for this member</Link>
         {!history.isFormer && (
-          <button
-            className="primary"
-            disabled={openCase.isPending}
-            onClick={() => openCase.mutate()}
-          >
+          <Button className="primary" isBusy={openCase.isPending} onClick={() => openCase.mutate()}>
             Open a case
-          </button>
+          </Button>
         )}
       </PageHeading>
       <ErrorMessage error={openCase.error} />

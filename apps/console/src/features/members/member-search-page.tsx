@@ -2,9 +2,10 @@ import type { MemberHistory } from '@penpal/contract';
 import { Link, useLocation, useNavigate } from 'react-router';
 import { callApi } from '../../api/call-api';
 import { usePagedQuery } from '../../api/use-paged-query';
-import { describeOutcomes } from '../../ui/labels';
+import { describeOutcomes, formatCount } from '../../ui/labels';
 import { PageHeading } from '../../ui/page-heading';
 import { PagedTable, type Column } from '../../ui/paged-table';
+import { EmptyState } from '../../ui/placeholders';
 import { SingleFieldForm } from '../../ui/single-field-form';
 import { RelativeTime } from '../../ui/time';
 import { describeCountry, MemberStatus } from '../cases/member-history-list';
@@ -20,8 +21,16 @@ const columns: Column<MemberHistory>[] = [
   },
   { header: 'Country', renderCell: describeCountry },
   { header: 'Status', renderCell: (history) => <MemberStatus history={history} /> },
-  { header: 'Cases against', renderCell: (history) => describeOutcomes(history.casesAgainst) },
-  { header: 'Joined', renderCell: (history) => <RelativeTime value={history.joinedAt} /> },
+  {
+    header: 'Cases against',
+    hasInlineLabel: true,
+    renderCell: (history) => describeOutcomes(history.casesAgainst),
+  },
+  {
+    header: 'Joined',
+    hasInlineLabel: true,
+    renderCell: (history) => <RelativeTime value={history.joinedAt} />,
+  },
 ];
 
 function SearchResults({ query }: { query: string }) {
@@ -29,20 +38,26 @@ function SearchResults({ query }: { query: string }) {
     callApi('searchMembers', { query, cursor }),
   );
   return (
-    <PagedTable
-      label="Members"
-      query={members}
-      columns={columns}
-      emptyTitle="Nobody matches"
-      emptyHint="Try the start of the name, or the whole email address."
-    />
+    <>
+      <p role="status" className="caption">
+        {members.data && `Showing ${formatCount(members.data.length, 'member')}`}
+      </p>
+      <PagedTable
+        label="Members"
+        query={members}
+        columns={columns}
+        emptyTitle="Nobody matches"
+        emptyHint="Try the start of the name, or the whole email address."
+      />
+    </>
   );
 }
 
 export function MemberSearchPage() {
   const navigate = useNavigate();
+  const location = useLocation();
   // In the history entry, not the URL, because the query can be an email address.
-  const { query = '' } = (useLocation().state ?? {}) as { query?: string };
+  const { query = '' } = (location.state ?? {}) as { query?: string };
   return (
     <>
       <PageHeading title="Members" />
@@ -56,7 +71,15 @@ export function MemberSearchPage() {
           void navigate('/members', { state: { query: value.trim() }, replace: true })
         }
       />
-      {query && <SearchResults query={query} />}
+      {query ? (
+        // The key makes a repeated search fetch again.
+        <SearchResults key={location.key} query={query} />
+      ) : (
+        <EmptyState
+          title="Find a member"
+          hint="Enter the start of a name, a whole email address or an id. Each search is recorded in the audit log."
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,16 @@
 import { isRefusal } from '@penpal/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { callApi } from '../../api/call-api';
-import { sessionQueryKey } from '../../api/query-client';
+import { sessionQueryKey, type Session } from '../../api/query-client';
 
-/** The signed-in moderator, or null. */
-export const sessionQuery = queryOptions({
-  queryKey: sessionQueryKey,
-  queryFn: () =>
-    callApi('getStaffSession', {}).catch((error: unknown) => {
-      if (isRefusal(error, 'unauthenticated')) return null;
-      throw error;
-    }),
-});
+async function fetchSession(): Promise<Session> {
+  try {
+    const { email } = await callApi('getStaffSession', {});
+    return { status: 'signed_in', email };
+  } catch (error) {
+    if (isRefusal(error, 'unauthenticated')) return { status: 'signed_out' };
+    throw error;
+  }
+}
+
+export const sessionQuery = queryOptions({ queryKey: sessionQueryKey, queryFn: fetchSession });

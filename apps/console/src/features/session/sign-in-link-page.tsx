@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { Link, useLocation, useNavigate } from 'react-router';
 import { callApi } from '../../api/call-api';
-import { ErrorMessage } from '../../ui/query-placeholder';
+import { Button } from '../../ui/button';
+import { ErrorMessage } from '../../ui/error-message';
 import { EntryLayout } from './entry-layout';
 
 /** Spends the link only on a press, because mail scanners open links. */
@@ -14,9 +15,9 @@ export function SignInLinkPage() {
   });
   return (
     <EntryLayout title="Staff sign-in">
-      <button className="primary" disabled={signIn.isPending} onClick={() => signIn.mutate()}>
+      <Button className="primary" isBusy={signIn.isPending} onClick={() => signIn.mutate()}>
         Sign in to the console
-      </button>
+      </Button>
       <ErrorMessage error={signIn.error} />
       {signIn.error && <Link to="/">Ask for a new code</Link>}
     </EntryLayout>

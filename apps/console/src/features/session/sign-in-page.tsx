@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { callApi } from '../../api/call-api';
 import { queryClient } from '../../api/query-client';
+import { Button } from '../../ui/button';
 import { SingleFieldForm } from '../../ui/single-field-form';
 import { EntryLayout } from './entry-layout';
 import { sessionQuery } from './session-query';
@@ -25,7 +26,7 @@ function CodeForm({ attemptId }: { attemptId: string }) {
 }
 
 /** Shown in place of the requested page, which then opens at its own URL. */
-export function SignInPage() {
+export function SignInPage({ hasSessionExpired }: { hasSessionExpired: boolean }) {
   const [email, setEmail] = useState('');
   const requestCode = useMutation({
     mutationFn: (email: string) => callApi('requestStaffSignIn', { email }),
@@ -39,12 +40,18 @@ export function SignInPage() {
           If <strong>{email}</strong> belongs to a moderator, a code is on its way.
         </p>
         <CodeForm attemptId={requestCode.data.attemptId} />
-        <button onClick={requestCode.reset}>Ask for a new code</button>
+        <Button onClick={requestCode.reset}>Ask for a new code</Button>
       </EntryLayout>
     );
   }
   return (
     <EntryLayout title="Staff sign-in">
+      {hasSessionExpired && (
+        <p role="alert" className="error">
+          Your session has ended. Sign in to continue where you were. A decision made after it ended
+          was not saved.
+        </p>
+      )}
       <SingleFieldForm
         label="Email address"
         submitLabel="Send a code"

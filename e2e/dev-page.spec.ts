@@ -4,6 +4,7 @@ import { registerDevPage } from '../dev/server/page/routes';
 import { webBuildDirectory } from '../dev/server/paths';
 import { createMember, expect, test as baseTest } from './support/fixtures';
 import { getVisibleText, pressButton, writeAndSend } from './support/steps';
+import { expectAccessiblePage } from './support/web-accessibility';
 
 const test = baseTest.extend({
   server: async ({}, use) => {
@@ -52,3 +53,20 @@ test('the dev page makes a sample member answer a request', async ({ openApp, se
   await pressButton(page, /^Open the letter/);
   await expect(getVisibleText(page, 'Dear Ada,')).toBeVisible();
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`the dev page passes axe and has 44-point targets, ${colorScheme} @a11y`, async ({
+    openApp,
+    server,
+  }) => {
+    await server.call('requestSignIn', { email: 'ada@example.com' });
+
+    const page = await openApp(null, '/dev', {
+      colorScheme,
+      viewport: { width: 320, height: 800 },
+    });
+
+    await expect(page.getByRole('link', { name: 'Open the link' })).toBeVisible();
+    await expectAccessiblePage(page, 'dev page');
+  });
+}

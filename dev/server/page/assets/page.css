@@ -7,7 +7,7 @@
 body {
   max-width: 68rem;
   margin: 0 auto;
-  padding: clamp(1rem, 4vw, 2.5rem) 1rem 5rem;
+  padding: clamp(16px, 4vw, 40px) 16px 80px;
   background: var(--desk);
   color: var(--ink);
   font:
@@ -23,11 +23,11 @@ h3 {
   line-height: 1.2;
 }
 h1 {
-  font-size: 2.375rem;
+  font-size: clamp(1.5rem, 12vw, 2.375rem);
 }
 h2 {
   margin-top: 2.25rem;
-  font-size: 1.5rem;
+  font-size: clamp(1.25rem, 8vw, 1.5rem);
 }
 h3 {
   font-size: 1.1875rem;
@@ -63,13 +63,13 @@ summary {
   display: flex;
   flex-direction: column;
   gap: 0.5rem;
-  padding: 1.125rem 1.25rem;
+  padding: 18px 20px;
   border-radius: 3px;
   background: var(--paper);
   box-shadow: var(--paper-shadow);
 }
 header.paper {
-  padding: clamp(1.5rem, 5vw, 2.5rem);
+  padding: clamp(20px, 5vw, 40px);
   background: var(--airmail-stripes) top / 100% 6px no-repeat var(--paper);
 }
 .postmark {
@@ -91,7 +91,7 @@ header.paper {
   font-size: 0.9375rem;
 }
 .empty {
-  padding: 1.75rem 1.25rem;
+  padding: 28px 20px;
   border: 1px dashed var(--outline);
   border-radius: 3px;
   color: var(--pencil);
@@ -106,7 +106,7 @@ header.paper {
   margin-right: auto;
   color: var(--wax);
   font:
-    2rem/1 'Courier Prime',
+    clamp(1.5rem, 10vw, 2rem) / 1 'Courier Prime',
     monospace;
   letter-spacing: 0.1em;
   user-select: all;
@@ -129,7 +129,7 @@ header.paper {
 
 .button {
   min-height: 44px;
-  padding: 10px 1.125rem;
+  padding: 10px 18px;
   border: 1px solid var(--outline);
   border-radius: 6px;
   background: none;

@@ -36,22 +36,22 @@ async function focusControl(page, control) {
 }
 
 test.describe('accessibility', { tag: '@a11y' }, () => {
-  for (const colorScheme of ['light', 'dark']) {
-    for (const [tourName, runTour] of Object.entries(toursByName)) {
-      test(`${tourName} screens pass axe and have 44-point targets, ${colorScheme}`, async ({
-        openApp,
-        server,
-      }) => {
-        test.slow();
-        const openThemedApp = (member, path) => openApp(member, path, { colorScheme });
+  for (const [tourName, runTour] of Object.entries(toursByName)) {
+    test(`${tourName} screens pass axe in both themes and have 44-point targets`, async ({
+      openApp,
+      server,
+    }) => {
+      test.slow();
 
-        await runTour({ openApp: openThemedApp, server }, async (page, screenName) => {
-          await waitUntilSettled(page);
-          expect.soft(await listViolations(page), screenName).toEqual([]);
-          expect.soft(await listSmallTargets(page), screenName).toEqual([]);
-        });
+      await runTour({ openApp, server }, async (page, screenName, options) => {
+        for (const colorScheme of ['dark', 'light']) {
+          await page.emulateMedia({ colorScheme });
+          await waitUntilSettled(page, options);
+          expect.soft(await listViolations(page), `${screenName}, ${colorScheme}`).toEqual([]);
+        }
+        expect.soft(await listSmallTargets(page), screenName).toEqual([]);
       });
-    }
+    });
   }
 
   test('sign-up through a first letter works by keyboard alone', async ({ openApp, server }) => {

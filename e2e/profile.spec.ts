@@ -1,12 +1,6 @@
 import sharp from 'sharp';
 import { createMember, expect, test } from './support/fixtures';
-import { pressButton } from './support/steps';
-
-async function choosePhoto(page, name, buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
-  await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-}
+import { choosePhoto, pressButton } from './support/steps';
 
 test('a photo is cropped and saved with the profile', async ({ openApp, server }) => {
   const member = await createMember(server);

@@ -3,6 +3,6 @@ import testConfig from '../../playwright.config';
 
 export default defineConfig(testConfig, {
   testDir: '.',
-  testMatch: 'readme.ts',
+  testMatch: ['readme.ts', 'gallery.ts'],
   globalSetup: '../../apps/server/test/support/template-database.ts',
 });

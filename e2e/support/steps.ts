@@ -76,3 +76,9 @@ export async function signUp(page: Page, inbox, displayName) {
   await enterBirthDate(page, { year: 1980 });
   await setUpProfile(page, displayName);
 }
+
+export async function choosePhoto(page, name, buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add a photo');
+  await (await fileChooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+}

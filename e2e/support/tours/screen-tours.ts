@@ -1,6 +1,16 @@
-// Between them, the tours visit every screen and sheet of the app and call `inspectScreen` on each.
-import { expect, grantPremium, restrictMember } from './fixtures';
-import { getLetterInput, letterText, openTab, pressButton, requestSignInMail } from './steps';
+// Every screen and sheet of the app, with content.
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { createMembers, expect, grantPremium, restrictMember, sendLetter } from '../fixtures';
+import {
+  choosePhoto,
+  getButton,
+  getLetterInput,
+  letterText,
+  openTab,
+  pressButton,
+  requestSignInMail,
+} from '../steps';
 import { createTourData } from './tour-data';
 
 async function inspectSheet(page, inspectScreen, buttonName, screenName) {
@@ -11,7 +21,7 @@ async function inspectSheet(page, inspectScreen, buttonName, screenName) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-async function visitSignUpScreens({ openApp, server }, inspectScreen) {
+export async function visitSignUpScreens({ openApp, server }, inspectScreen) {
   const page = await openApp(null);
   await inspectScreen(page, 'welcome');
   const { code } = await requestSignInMail(page, server.inbox, 'new@example.com');
@@ -39,16 +49,22 @@ async function visitSignUpScreens({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'not-found');
 }
 
-async function visitDiscoveryScreens({ openApp, server }, inspectScreen) {
-  const { ada } = await createTourData(server);
+export async function visitDiscoveryScreens({ openApp, server }, inspectScreen) {
+  const { ada, requester } = await createTourData(server);
   const page = await openApp(ada);
   await inspectScreen(page, 'picks');
   await page.getByRole('link', { name: 'Haruki' }).click();
   await inspectScreen(page, 'profile');
   await page.getByRole('button', { name: 'Report or block' }).first().click();
   await inspectScreen(page, 'safety');
+  await pressButton(page.getByRole('dialog'), /^Block/);
+  await inspectScreen(page, 'block');
+  await pressButton(page, 'Cancel');
+  await page.getByRole('button', { name: 'Report or block' }).first().click();
   await pressButton(page.getByRole('dialog'), /^Report/);
   await inspectScreen(page, 'report');
+  await page.goto(`/members/${requester.id}`);
+  await inspectScreen(page, 'profile-long-name');
   await page.goto('/square');
   await inspectScreen(page, 'square');
   await inspectSheet(page, inspectScreen, 'More interests', 'square-filter');
@@ -57,7 +73,7 @@ async function visitDiscoveryScreens({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'post-composer');
 }
 
-async function visitMailboxScreens({ openApp, server }, inspectScreen) {
+export async function visitMailboxScreens({ openApp, server }, inspectScreen) {
   const { ada, connectionId, rightToLeftConnectionId } = await createTourData(server);
   const page = await openApp(ada, '/mailbox');
   await inspectScreen(page, 'pen-pals');
@@ -67,6 +83,10 @@ async function visitMailboxScreens({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'sent');
   await openTab(page, 'Requests');
   await inspectScreen(page, 'requests');
+  await page.getByRole('link', { name: 'Maximiliana' }).click();
+  await pressButton(page, /^Open the letter/);
+  await inspectScreen(page, 'thread-request');
+  await page.goBack();
   await openTab(page, 'Sent');
   await page.getByRole('link', { name: 'Tomás' }).click();
   await inspectSheet(page, inspectScreen, 'Withdraw request', 'withdraw');
@@ -82,11 +102,13 @@ async function visitMailboxScreens({ openApp, server }, inspectScreen) {
   await inspectSheet(page, inspectScreen, 'End correspondence', 'farewell');
   await page.goto(`/notes/${connectionId}`);
   await inspectScreen(page, 'note');
+  await page.goto('/search');
+  await inspectScreen(page, 'search-start');
   await page.goto('/search?text=lemon');
   await inspectScreen(page, 'search');
 }
 
-async function visitComposerScreens({ openApp, server }, inspectScreen) {
+export async function visitComposerScreens({ openApp, server }, inspectScreen) {
   const { ada, penPal, stranger, connectionId } = await createTourData(server);
   const page = await openApp(ada, `/write/${stranger.id}`);
   await inspectScreen(page, 'composer-request');
@@ -113,61 +135,69 @@ async function visitComposerScreens({ openApp, server }, inspectScreen) {
   await inspectScreen(page, 'sealed');
 }
 
-async function visitSettingsScreens({ openApp, server }, inspectScreen) {
+export async function visitComposerWarnings({ openApp, server }, inspectScreen) {
+  const { ada, requester, stranger, layla } = await createTourData(server);
+  await grantPremium(server, ada);
+  const opener = letterText.repeat(3);
+  for (const member of await createMembers(server, 2))
+    await sendLetter(ada, member, { body: opener });
+  const page = await openApp(ada, `/write/${stranger.id}`);
+  await getLetterInput(page).fill('Too short');
+  await pressButton(page, 'Send');
+  await inspectScreen(page, 'composer-too-short');
+  await getLetterInput(page).fill(opener);
+  await inspectSheet(page, inspectScreen, 'Send', 'pasted-opener');
+  await page.goto(`/write/${requester.id}`);
+  await inspectScreen(page, 'composer-they-wrote-first');
+
+  await page.goto(`/write/${layla.id}`);
+  await getLetterInput(page).fill(
+    'عزيزتي ليلى،\n\nشكرا على رسالتك الجميلة.\n\nWritten at my desk.',
+  );
+  await ada.call('saveDraft', {
+    id: randomUUID(),
+    recipientId: layla.id,
+    body: 'Written on the train.',
+    stationeryId: 'cotton',
+    envelopeId: 'plain-wove',
+    tickedQuestions: [],
+    revision: randomUUID(),
+    baseRevision: null,
+  });
+  await expect(getButton(page, 'Compare versions')).toBeVisible();
+  await inspectScreen(page, 'composer-two-versions');
+  await inspectSheet(page, inspectScreen, 'Compare versions', 'versions');
+}
+
+export async function visitSettingsScreens({ openApp, server }, inspectScreen) {
   const { ada } = await createTourData(server);
   const page = await openApp(ada, '/settings');
   await inspectScreen(page, 'settings');
   await inspectSheet(page, inspectScreen, 'Sign out', 'sign-out');
   await inspectSheet(page, inspectScreen, 'Delete account', 'delete-account');
-  for (const name of ['profile', 'blocked', 'letterbox']) {
-    await page.goto(`/settings/${name}`);
-    await inspectScreen(page, `settings-${name}`);
-  }
+  await pressButton(page, 'Edit profile');
+  await inspectScreen(page, 'edit-profile');
+  await inspectSheet(page, inspectScreen, /^Languages/, 'languages');
+  const photo = sharp({ create: { width: 600, height: 400, channels: 3, background: 'teal' } });
+  await choosePhoto(page, 'me.png', await photo.png().toBuffer());
+  await inspectScreen(page, 'crop-photo');
+  await pressButton(page, 'Use this photo');
+  await inspectSheet(page, inspectScreen, 'Back', 'unsaved-changes');
+  await page.goto('/settings/blocked');
+  await inspectScreen(page, 'blocked');
+  await inspectSheet(page, inspectScreen, /^Unblock/, 'unblock');
+  await page.goto('/settings/letterbox');
+  await inspectScreen(page, 'letterbox');
   await page.getByRole('switch', { name: "I'm away" }).click();
   await inspectScreen(page, 'away');
   await restrictMember(server, ada, 'suspended');
-  await page.goto('/settings/notices');
+  await page.goto('/picks');
+  await inspectScreen(page, 'suspended');
+  await pressButton(page, 'Read more or appeal');
   await inspectScreen(page, 'notices');
   await inspectSheet(page, inspectScreen, 'Appeal', 'appeal');
   for (const name of ['rules', 'privacy', 'terms', 'delete-account']) {
     await page.goto(`/${name}`);
     await inspectScreen(page, `page-${name}`);
   }
-}
-
-async function visitFailureStates({ openApp, server }, inspectScreen) {
-  const { ada } = await createTourData(server);
-  const page = await openApp(ada);
-  await page.route('**/api/v1/connections?*', (route) =>
-    route.fulfill({ status: 503, json: { code: 'overloaded' } }),
-  );
-  await openTab(page, 'Mailbox');
-  await expect(page.getByText("This didn't load")).toBeVisible();
-  await inspectScreen(page, 'error');
-  await page.context().setOffline(true);
-  await expect(page.getByText("You're offline")).toBeVisible();
-  await inspectScreen(page, 'offline');
-}
-
-export const toursByName = {
-  'sign-up': visitSignUpScreens,
-  discovery: visitDiscoveryScreens,
-  mailbox: visitMailboxScreens,
-  composer: visitComposerScreens,
-  settings: visitSettingsScreens,
-  states: visitFailureStates,
-};
-
-/** Waits until the screen has a control, no spinner, its fonts, and has stopped changing. */
-export async function waitUntilSettled(page) {
-  await expect(
-    page.locator('button, a, [role=tab]').filter({ visible: true }).first(),
-  ).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.evaluate(() => document.fonts.ready);
-  await expect(async () => {
-    const html = await page.content();
-    await page.waitForTimeout(250);
-    expect(await page.content()).toBe(html);
-  }).toPass();
 }

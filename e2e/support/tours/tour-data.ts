@@ -1,5 +1,5 @@
-import { createPost } from '../../apps/server/test/support/posts';
-import { connectMembers, createMember, sendLetter } from './fixtures';
+import { createPost } from '../../../apps/server/test/support/posts';
+import { connectMembers, createMember, sendLetter } from '../fixtures';
 
 const firstLetter = `Dear Ada,
 
@@ -67,5 +67,5 @@ export async function createTourData(server) {
     tags: ['the-sea', 'museums'],
   });
 
-  return { ada, stranger, connectionId, rightToLeftConnectionId, penPal: sigrid };
+  return { ada, stranger, requester, layla, connectionId, rightToLeftConnectionId, penPal: sigrid };
 }

@@ -43,6 +43,7 @@ export const refusalKinds = {
   connection_changed: 'conflict',
   pasted_opener: 'conflict',
   draft_limit: 'conflict',
+  note_changed: 'conflict',
   quota_exceeded: 'payment_required',
   send_rate_limit: 'rate_limited',
   edit_rate_limit: 'rate_limited',

@@ -113,3 +113,11 @@ test('an IP address gets 200 sign-in mails an hour', async () => {
 
   expect(outcome).toBe('network_mail_limit');
 });
+
+test('the response has the same shape for an address with and without an account', async () => {
+  const { email } = await createMember(server);
+  const expectedResponse = { attemptId: expect.any(String) };
+
+  expect(await server.call('requestSignIn', { email })).toEqual(expectedResponse);
+  expect(await server.call('requestSignIn', { email: createEmail() })).toEqual(expectedResponse);
+});

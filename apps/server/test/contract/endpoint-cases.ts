@@ -54,6 +54,7 @@ export function listEndpointCases({
     getLetterbox: noInput,
     getSubscription: noInput,
     listBlocks: noInput,
+    listHiddenLetters: noInput,
     listNotices: noInput,
     suggestTopics: ideas,
     suggestOpeningLines: ideas,

@@ -97,8 +97,37 @@ test('Your turn lists unanswered pen pals, longest waiting first', async () => {
   expect(await listConnectionIds(viewer, 'your-turn')).toEqual([firstId, lastId]);
 });
 
+test('a pen pal who writes again keeps their position in Your turn', async () => {
+  const [viewer, first, last] = await createMembers(server, 3);
+  const firstId = await connectMembers(first, viewer);
+  const lastId = await connectMembers(last, viewer);
+
+  await sendLetter(first, viewer);
+
+  expect(await listConnectionIds(viewer, 'your-turn')).toEqual([firstId, lastId]);
+});
+
+test('Your turn pages through every pen pal in order', async () => {
+  const [viewer, ...penPals] = await createMembers(server, 24);
+  const expectedIds = [];
+  for (const penPal of penPals) expectedIds.push(await connectMembers(penPal, viewer));
+
+  const connections = await listAllItems(viewer, 'listMailbox', { segment: 'your-turn' });
+
+  expect(connections.map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a declined request is a closed request, and not a past correspondence', async () => {
+  const { recipient, connectionId } = await createRequest(server);
+
+  await recipient.call('declineRequest', { id: connectionId });
+
+  expect(await listConnectionIds(recipient, 'closed-requests')).toEqual([connectionId]);
+  expect(await listConnectionIds(recipient, 'past')).toEqual([]);
+});
+
 test.each([
-  ['listMailbox', { segment: 'past' }],
+  ['listMailbox', { segment: 'closed-requests' }],
   ['searchLetters', { text: 'kitchen chair' }],
   ['exportData', { section: 'letters' }],
 ])('%s omits a withdrawn request while its sender is hidden', async (endpointName, input) => {

@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { createMember } from '../support/members';
+import { createPenPals } from '../support/letters';
+import { createMember, createMembers } from '../support/members';
+import { fetchPhoto, uploadPortrait } from '../support/portraits';
 import { getOutcome } from '../support/refusals';
 import { setUpServer } from '../support/set-up-server';
 
@@ -86,3 +88,34 @@ test.each([
     expectedCode,
   );
 });
+
+test('a photo is cached privately, for an hour', async () => {
+  const response = await fetch(server.url + (await uploadPortrait(member)));
+
+  expect(response.headers.get('cache-control')).toBe('private, max-age=3600');
+});
+
+test("a block retires the URL of the blocker's photo", async () => {
+  const [blocker, blocked] = await createMembers(server, 2);
+  const photoUrl = await uploadPortrait(blocker);
+
+  await blocker.call('blockMember', { memberId: blocked.id });
+
+  expect(await fetchPhoto(server, photoUrl)).toMatchObject({ status: 404 });
+});
+
+test.each([
+  [true, 404],
+  [false, 200],
+])(
+  'after a farewell, with isPhotoForPenPalsOnly %s, the old URL answers %i',
+  async (isPhotoForPenPalsOnly, status) => {
+    const { requester, recipient, connectionId } = await createPenPals(server);
+    await recipient.call('updateLetterbox', { isPhotoForPenPalsOnly });
+    const photoUrl = await uploadPortrait(recipient);
+
+    await requester.call('endCorrespondence', { id: connectionId });
+
+    expect(await fetchPhoto(server, photoUrl)).toMatchObject({ status });
+  },
+);

@@ -56,3 +56,15 @@ test('a case shows the history of its author and of each reporter', async () => 
     reports: [{ reporter: { id: reporter.id, refusedTextCount: 0, reportsMade: counts } }],
   });
 });
+
+test('a member who has just turned 18 east of UTC is shown as 18', async () => {
+  server.clock.set('2040-03-09T12:00:00Z');
+  const member = await createMember(server, {
+    birthDate: '2022-03-10',
+    timeZone: 'Pacific/Auckland',
+  });
+
+  const { history } = await moderator.call('getMemberRecord', { id: member.id });
+
+  expect(history.age).toBe(18);
+});

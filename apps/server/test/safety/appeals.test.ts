@@ -1,11 +1,15 @@
 import { expect, test } from 'vitest';
+import { createMembers } from '../support/members';
 import {
   appealLatestNotice,
   createModerator,
   createProfileCase,
   listNoticeKinds,
+  reportTarget,
 } from '../support/moderation';
 import { listAllItems } from '../support/paging';
+import { uploadPortrait } from '../support/portraits';
+import { createPost } from '../support/posts';
 import { countOutcomes, getOutcome } from '../support/refusals';
 import { setUpServer } from '../support/set-up-server';
 
@@ -28,6 +32,7 @@ test('a notice gives the restriction and its reason, and nothing about the repor
   expect((await author.call('listNotices')).items).toEqual([
     {
       id: expect.any(String),
+      postText: null,
       kind: 'suspended',
       reason: 'harassment',
       appealState: 'available',
@@ -105,4 +110,17 @@ test("nobody appeals another member's restriction", async () => {
   expect(await getOutcome(reporter.call('appealNotice', { id: notice.id, text: 'Mine.' }))).toBe(
     'not_found',
   );
+});
+
+test('granting an appeal about a photo leaves the post of the same case hidden', async () => {
+  const [author, reporter] = await createMembers(server, 2);
+  await uploadPortrait(author);
+  const caseId = await reportTarget(server, reporter, 'post', (await createPost(author)).id);
+  await moderator.decideCase(caseId, 'hide');
+  await moderator.decideCase(caseId, 'remove_photo');
+  await appealLatestNotice(author);
+
+  await moderator.decideCase(caseId, 'restore');
+
+  expect(await listNoticeKinds(author)).toEqual(['post_hidden']);
 });

@@ -8,6 +8,7 @@ import {
   listNoticeKinds,
   reportTarget,
 } from '../support/moderation';
+import { uploadPortrait } from '../support/portraits';
 import { createPost, listPostIds } from '../support/posts';
 import { countOutcomes, getOutcome } from '../support/refusals';
 import { setUpServer } from '../support/set-up-server';
@@ -166,6 +167,33 @@ describe('underage reports', () => {
     expect(await getOutcome(reportTarget(server, reporter, 'post', post.id))).toBe('ok');
   });
 
+  test.each(['hide', 'remove_photo'])(
+    '%s cannot end the pause of a member found to be under 18',
+    async (action) => {
+      const { author, caseId } = await createProfileCase(server, underage);
+      await uploadPortrait(author);
+
+      expect(await getOutcome(moderator.decideCase(caseId, action, 'underage'))).toBe(
+        'invalid_input',
+      );
+      expect(await listNoticeKinds(author)).toEqual(['underage_review']);
+    },
+  );
+
+  test('hiding the content for another reason counts as a dismissal', async () => {
+    const [reporter, author] = await createMembers(server, 2);
+    const post = await createPost(author);
+    await moderator.decideCase(
+      await reportTarget(server, reporter, 'post', post.id, underage),
+      'hide',
+      'spam',
+    );
+
+    expect(await getOutcome(reportTarget(server, reporter, 'user', author.id, underage))).toBe(
+      'report_reason_unavailable',
+    );
+  });
+
   test('two dismissals remove the reason for 90 days', async () => {
     const [reporter, first, second, third] = await createMembers(server, 4);
     for (const author of [first, second]) {
@@ -182,4 +210,16 @@ describe('underage reports', () => {
     server.clock.advance({ days: 1 });
     expect(await submitThirdReport()).toBe('ok');
   });
+});
+
+test('a second report adds to the first note, and a retry does not', async () => {
+  const { author, reporter, caseId } = await createProfileCase(server, {
+    note: 'He asked for money.',
+  });
+
+  await reportTarget(server, reporter, 'user', author.id, { note: 'Again today.' });
+  await reportTarget(server, reporter, 'user', author.id, { note: 'Again today.' });
+
+  const { reports } = await moderator.call('getCase', { id: caseId });
+  expect(reports.map(({ note }) => note)).toEqual(['He asked for money.\nAgain today.']);
 });

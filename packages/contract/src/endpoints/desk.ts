@@ -81,7 +81,12 @@ export const deskEndpoints = {
     method: 'PUT',
     path: '/connections/:id/note',
     access: 'member',
-    input: z.object({ id: idSchema, text: createTextSchema(limits.privateNote) }),
+    input: z.object({
+      id: idSchema,
+      text: createTextSchema(limits.privateNote),
+      /** The note that `text` was edited from. If the stored note differs, the save is refused. */
+      baseText: storableTextSchema.optional(),
+    }),
     output: noteSchema,
   },
   /** Tells a device which of its cached members and connections are hidden or gone by now. */

@@ -116,7 +116,14 @@ export const connectionSchema = z.object({
 });
 export type Connection = z.infer<typeof connectionSchema>;
 
-export const mailboxSegments = ['requests', 'pen-pals', 'your-turn', 'sent', 'past'] as const;
+export const mailboxSegments = [
+  'requests',
+  'closed-requests',
+  'pen-pals',
+  'your-turn',
+  'sent',
+  'past',
+] as const;
 export type MailboxSegment = (typeof mailboxSegments)[number];
 
 const connectionChange = {

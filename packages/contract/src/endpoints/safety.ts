@@ -32,10 +32,16 @@ const memberNoticeSchema = z.object({
   kind: z.enum(noticeKinds),
   /** The moderator's reason. Null while the restriction is automatic and awaits review. */
   reason: z.enum(reportReasons).nullable(),
+  /** The text of a hidden post. A hidden letter is not quoted, because that would name its reporter. */
+  postText: z.string().nullable(),
   appealState: z.enum(['available', 'pending', 'rejected']),
   createdAt: timestampSchema,
 });
 export type MemberNotice = z.infer<typeof memberNoticeSchema>;
+
+/** A received letter that is no longer shown. It names nobody and holds no text. */
+const hiddenLetterSchema = z.object({ id: z.string(), arrivesAt: timestampSchema });
+export type HiddenLetter = z.infer<typeof hiddenLetterSchema>;
 
 export const safetyEndpoints = {
   blockMember: {
@@ -72,6 +78,14 @@ export const safetyEndpoints = {
       alsoBlock: z.boolean().default(false),
     }),
     output: emptySchema,
+  },
+  /** Keeps a letter reportable after a block by either side. */
+  listHiddenLetters: {
+    method: 'GET',
+    path: '/me/hidden-letters',
+    access: 'member',
+    input: z.object({ cursor: cursorSchema }),
+    output: createPageSchema(hiddenLetterSchema),
   },
   listNotices: {
     method: 'GET',

@@ -30,7 +30,7 @@ const buttonsByAction: Record<DecisionAction, { label: string; shortcut: string 
 
 const suspensionHintsByReason: Partial<Record<ReportReason, string>> = {
   scam: 'A suspension for a scam warns everyone this member wrote to.',
-  underage: "Only a suspension stops all of this member's letters.",
+  underage: 'A member under 18 is suspended. Any other decision lets them write again.',
 };
 
 function isReportReason(reason: DecisionReason | null): reason is ReportReason {
@@ -59,8 +59,9 @@ export function DecisionPanel({ detail, isBusy, error, onDecide }: DecisionPanel
   const [latestDecision] = detail.decisions;
   const suspensionHint = suspensionHintsByReason[violation];
   const isAllowed = (action: DecisionAction) => detail.actions.includes(action);
+  const needsSuspension = violation === 'underage' && isAllowed('suspend');
   const enforcements = enforcementActions
-    .filter(isAllowed)
+    .filter((action) => isAllowed(action) && (action === 'suspend' || !needsSuspension))
     .map((action) => ({ action, reason: violation }));
   const clearances = clearanceActions
     .filter(isAllowed)

@@ -24,10 +24,14 @@ export async function getNote(context: Context, viewer: Viewer, input: Input<'ge
   return { text: text ?? '' };
 }
 
-export async function saveNote(context: Context, viewer: Viewer, { id, text }: Input<'saveNote'>) {
+export async function saveNote(context: Context, viewer: Viewer, input: Input<'saveNote'>) {
+  const { id, text, baseText } = input;
   await context.db.transaction().execute(async (transaction) => {
     await lockLiveMember(transaction, viewer.id);
-    const { penPalId } = await readNote(transaction, viewer.id, id);
+    const { penPalId, text: storedText } = await readNote(transaction, viewer.id, id);
+    // A retry finds its own text stored.
+    if (baseText !== undefined && ![baseText, text].includes(storedText ?? ''))
+      throw new Refusal('note_changed');
     await transaction
       .insertInto('notes')
       .values({ memberId: viewer.id, penPalId, text })

@@ -1,4 +1,9 @@
-import { Refusal, type Connection, type ConnectionAction } from '@penpal/contract';
+import {
+  Refusal,
+  type Connection,
+  type ConnectionAction,
+  type WritingRefusal,
+} from '@penpal/contract';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/connection';
 import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
@@ -98,11 +103,19 @@ function toLastLetter(row: ConnectionRow): Connection['lastLetter'] {
   };
 }
 
-export function toConnection(row: ConnectionRow, viewer: Viewer): Connection {
-  const writingRefusal = findRestrictionRefusal({
+function findConnectionRefusal(row: ConnectionRow, viewer: Viewer): WritingRefusal | null {
+  const refusal = findRestrictionRefusal({
     viewerRestrictions: viewer.restrictions,
     memberRestrictions: row.memberRestrictions,
   });
+  if (refusal) return refusal;
+  // A hidden member may only reply, so they gain no pen pal by accepting.
+  const isIncomingRequest = row.state === 'pending' && !row.isRequester;
+  return isIncomingRequest && viewer.restrictions.includes('hidden') ? 'account_hidden' : null;
+}
+
+export function toConnection(row: ConnectionRow, viewer: Viewer): Connection {
+  const writingRefusal = findConnectionRefusal(row, viewer);
   return {
     id: row.id,
     state: row.state,

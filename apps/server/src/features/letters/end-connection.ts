@@ -2,6 +2,7 @@ import { limits, type FarewellNoteId } from '@penpal/contract';
 import { addHours, subHours } from 'date-fns';
 import type { Database } from '../../db/connection';
 import type { EndReason } from '../../db/tables/letters';
+import { retirePenPalPhotoUrls } from '../members/photos';
 import { isOpenConnectionBetween } from '../members/visibility';
 
 // In hours, because date-fns adds days in the server's own time zone.
@@ -67,6 +68,7 @@ export async function endOpenConnection(transaction: Database, ending: Ending): 
     .where('id', '=', connection.id)
     .execute();
 
+  if (connection.state === 'accepted') await retirePenPalPhotoUrls(transaction, [actorId, otherId]);
   if (endReason === 'declined' || endReason === 'farewell') {
     await startWait(transaction, otherId, actorId, now);
   }

@@ -2,80 +2,95 @@ import type { Input, MailboxSegment } from '@penpal/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
-import {
-  buildPage,
-  decodeCursor,
-  isAfterCursor,
-  pageRowLimit,
-  type Cursor,
-  type SortDirection,
-} from '../../db/paging';
+import { buildPage, decodeCursor, isAfterCursor, pageRowLimit, type Cursor } from '../../db/paging';
 import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
 import type { Viewer } from '../members/viewer';
 import {
+  hasVisibleLetter,
   selectLettersOfConnection,
   selectVisibleConnections,
   selectVisibleLetters,
 } from '../members/visibility';
 import { selectConnectionRows, toConnection, type ViewerAtTime } from './connection-view';
+import { maxTransitHours } from './pace';
 
-const isIncomingRequest = sql<SqlBool>`connection.state = 'pending' and not connection.is_requester`;
+const isIncomingRequest = sql<SqlBool>`connection.state = 'pending' and not connection.is_requester
+  and ${hasVisibleLetter(sql.ref('connection.id'))}`;
+const isClosedIncomingRequest = sql<SqlBool>`connection.ended_at is not null
+  and connection.accepted_at is null and not connection.is_requester`;
 const isAccepted = sql<SqlBool>`connection.state = 'accepted'`;
 const isOutgoing = sql<SqlBool>`connection.is_requester`;
-// An outgoing request that was never accepted is listed under Sent alone.
-const isPast = sql<SqlBool>`connection.ended_at is not null
-  and (connection.accepted_at is not null or not connection.is_requester)`;
+const isPast = sql<SqlBool>`connection.ended_at is not null and connection.accepted_at is not null`;
 
-type SegmentFilter = (
-  db: Database,
-  parameters: QueryParameters<ViewerAtTime>,
-) => Expression<SqlBool>;
+type PageParameters = QueryParameters<ViewerAtTime & Cursor>;
 
-/** Whether a letter has arrived since the viewer last wrote. Letters in transit can cross. */
-const isViewersTurn: SegmentFilter = (db, { viewerId, now }) => {
-  const newestLetter = selectLettersOfConnection(db, sql.ref('connection.id'), viewerId, now)
-    .orderBy('letter.createdAt', 'desc')
-    .limit(sql.lit(1));
-  const lastArrivalTime = newestLetter
-    .select('letter.arrivesAt')
-    .where(sql<SqlBool>`not letter.is_mine and letter.body is not null`);
-  // IS TRUE keeps the planner off the sender index, which holds the viewer's letters to everyone.
-  const lastSendTime = newestLetter
-    .select('letter.createdAt')
-    .where(sql<SqlBool>`letter.is_mine is true`);
-  return sql<SqlBool>`${isAccepted} and ${lastArrivalTime} > coalesce(${lastSendTime}, '-infinity')`;
-};
-
-function prepareSegmentQuery(isInSegment: SegmentFilter, direction: SortDirection = 'desc') {
-  const queryRows = prepareQuery((db, parameters: QueryParameters<ViewerAtTime & Cursor>) =>
+function prepareNewestFirst(isInSegment: Expression<SqlBool>) {
+  return prepareQuery((db, parameters: PageParameters) =>
     selectConnectionRows(db, parameters)
-      .where(isInSegment(db, parameters))
-      .where(isAfterCursor('connection.lastLetterAt', 'connection.id', parameters, direction))
-      .orderBy('connection.lastLetterAt', direction)
-      .orderBy('connection.id', direction)
+      .select('connection.lastLetterAt as sortTime')
+      .where(isInSegment)
+      .where(isAfterCursor('connection.lastLetterAt', 'connection.id', parameters))
+      .orderBy('connection.lastLetterAt', 'desc')
+      .orderBy('connection.id', 'desc')
       .limit(pageRowLimit),
   );
-  return { queryRows, direction };
 }
 
+/** The first letter to arrive since the viewer last wrote, if any. Letters in transit can cross. */
+function selectFirstUnansweredLetter(db: Database, { viewerId, now }: PageParameters) {
+  const letters = selectLettersOfConnection(db, sql.ref('connection.id'), viewerId, now);
+  const lastOwnLetter = letters
+    .select('letter.createdAt')
+    // IS TRUE keeps the planner off the sender index, which holds the viewer's letters to everyone.
+    .where(sql<SqlBool>`letter.is_mine is true`)
+    .orderBy('letter.createdAt', 'desc')
+    .limit(sql.lit(1));
+  const lastSendTime = sql<Date>`coalesce(${lastOwnLetter}, '-infinity')`;
+  return (
+    letters
+      .select('letter.arrivesAt')
+      .where(sql<SqlBool>`not letter.is_mine and letter.body is not null`)
+      .where('letter.arrivesAt', '>', lastSendTime)
+      // Implied by the line above, but only createdAt has an index.
+      .where(
+        'letter.createdAt',
+        '>',
+        sql<Date>`${lastSendTime} - make_interval(hours => ${sql.lit(maxTransitHours)})`,
+      )
+      .orderBy('letter.arrivesAt')
+      .limit(sql.lit(1))
+  );
+}
+
+const queryLongestWaitingFirst = prepareQuery((db, parameters: PageParameters) =>
+  selectConnectionRows(db, parameters)
+    .crossJoinLateral(selectFirstUnansweredLetter(db, parameters).as('unanswered'))
+    .select('unanswered.arrivesAt as sortTime')
+    .where(isAccepted)
+    .where(isAfterCursor('unanswered.arrivesAt', 'connection.id', parameters, 'asc'))
+    .orderBy('unanswered.arrivesAt')
+    .orderBy('connection.id')
+    .limit(pageRowLimit),
+);
+
 const queriesBySegment = {
-  requests: prepareSegmentQuery(() => isIncomingRequest),
-  'pen-pals': prepareSegmentQuery(() => isAccepted),
-  'your-turn': prepareSegmentQuery(isViewersTurn, 'asc'),
-  sent: prepareSegmentQuery(() => isOutgoing),
-  past: prepareSegmentQuery(() => isPast),
+  requests: prepareNewestFirst(isIncomingRequest),
+  'closed-requests': prepareNewestFirst(isClosedIncomingRequest),
+  'pen-pals': prepareNewestFirst(isAccepted),
+  'your-turn': queryLongestWaitingFirst,
+  sent: prepareNewestFirst(isOutgoing),
+  past: prepareNewestFirst(isPast),
 } satisfies Record<MailboxSegment, unknown>;
 
 export async function listMailbox(context: Context, viewer: Viewer, input: Input<'listMailbox'>) {
-  const { queryRows, direction } = queriesBySegment[input.segment];
-  const rows = await queryRows(context.db, {
+  const rows = await queriesBySegment[input.segment](context.db, {
     viewerId: viewer.id,
     now: context.clock.now(),
-    ...decodeCursor(input.cursor, direction),
+    ...decodeCursor(input.cursor, input.segment === 'your-turn' ? 'asc' : 'desc'),
   });
   return buildPage(
     rows,
-    (row) => row.lastLetterAt,
+    (row) => row.sortTime,
     (row) => toConnection(row, viewer),
   );
 }
@@ -88,9 +103,7 @@ const queryBadges = prepareQuery((db, { viewerId, now }: QueryParameters<ViewerA
     .select([
       sql<number>`${requestCount}`.as('requestCount'),
       sql<number>`count(*) filter (where ${isAccepted})::integer`.as('penPalUnreadCount'),
-      sql<number>`count(*) filter (
-        where connection.ended_at is not null and connection.accepted_at is not null
-      )::integer`.as('pastUnreadCount'),
+      sql<number>`count(*) filter (where ${isPast})::integer`.as('pastUnreadCount'),
     ])
     .where(sql.ref<boolean>('letter.isUnread'));
 });

@@ -11,6 +11,8 @@ const transitHoursByPace: Record<Pace, number> = {
   week: 7 * 24,
 };
 
+export const maxTransitHours = Math.max(...Object.values(transitHoursByPace));
+
 export function getArrivalTime(pace: Pace, sentAt: Date): Date {
   return addHours(sentAt, transitHoursByPace[pace]);
 }

@@ -59,6 +59,17 @@ export async function retirePhotoUrl(db: Database, memberId: string): Promise<vo
     .execute();
 }
 
+/** For a pair who stop being pen pals. */
+export async function retirePenPalPhotoUrls(db: Database, memberIds: string[]): Promise<void> {
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where('id', 'in', memberIds)
+    .where('isPhotoForPenPalsOnly', '=', true)
+    .execute();
+  for (const { id } of members) await retirePhotoUrl(db, id);
+}
+
 export async function readPhoto(context: Context, photoId: string): Promise<Buffer> {
   const { jpeg } = await context.db
     .selectFrom('members')

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { QueryParameters } from '../../db/prepare-query';
 import { getDateInZone } from './local-day';
 import type { Viewer } from './viewer';
-import { hasNoRestriction } from './visibility';
+import { hasNoRestriction, hasVisibleLetter } from './visibility';
 
 /** What a recipient's letterbox settings are compared with. */
 export interface Requester {
@@ -25,11 +25,12 @@ export function describeRequester(viewer: Viewer, now: Date): Requester {
 
 /** Whether the letterbox settings in the query's `members` row admit a request. */
 export function isTakingRequests(requester: QueryParameters<Requester>) {
-  // A hidden member's request does not count towards the cap: its recipient cannot answer it.
+  // A hidden request does not count towards the cap: its recipient cannot answer it.
   const pendingRequestCount = sql`(
     select count(*) from connections
     where connections.recipient_id = members.id and connections.state = 'pending'
       and ${hasNoRestriction(sql.ref('connections.requesterId'), ['hidden'])}
+      and ${hasVisibleLetter(sql.ref('connections.id'))}
   )`;
   return sql<boolean>`(
     not members.is_requests_paused

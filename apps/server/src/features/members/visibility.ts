@@ -103,8 +103,10 @@ export function selectVisibleConnections(db: Database, viewerId: MemberId) {
   const sides = selectSide('requesterId', 'recipientId').unionAll(
     selectSide('recipientId', 'requesterId'),
   );
+  // Withdrawn requests count too, or a hidden member could show one by withdrawing it.
   const incomingRequesterId = sql<string>`case
-    when connection.accepted_at is null and not connection.is_requester then connection.member_id
+    when connection.accepted_at is null and connection.state <> 'declined'
+      and not connection.is_requester then connection.member_id
   end`;
 
   return db
@@ -115,6 +117,13 @@ export function selectVisibleConnections(db: Database, viewerId: MemberId) {
 }
 
 const isNotHidden = sql<SqlBool>`letters.state = 'sent'`;
+
+/** False for a request whose one letter a moderator has hidden. */
+export function hasVisibleLetter(connectionId: Expression<string>) {
+  return sql<SqlBool>`exists (
+    select from letters where letters.connection_id = ${connectionId} and ${isNotHidden}
+  )`;
+}
 
 /**
  * The query's `letters` row as the viewer sees it. A letter in transit has a null `body` for both

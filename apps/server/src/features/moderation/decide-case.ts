@@ -32,6 +32,17 @@ export function decideCase(
     const isAllowed = listAllowedActions(caseRow).includes(decision.action);
     if (caseRow.version !== input.version || !isAllowed) throw new Refusal('case_changed');
 
+    // Any decision ends the underage pause, and only a suspension takes its place.
+    const leavesMinorActive =
+      decision.reason === 'underage' &&
+      decision.action !== 'suspend' &&
+      !caseRow.activeKinds.includes('suspended');
+    if (leavesMinorActive) {
+      throw new Refusal('invalid_input', {
+        fieldErrors: { reason: 'A member who is under 18 must be suspended first.' },
+      });
+    }
+
     const now = context.clock.now();
     // An open case has only automatic restrictions, and those last until it is reviewed.
     if (caseRow.state === 'open') await liftRestrictions(transaction, caseRow, noticeKinds, now);

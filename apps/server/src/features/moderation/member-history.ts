@@ -1,4 +1,4 @@
-import type { MemberHistory } from '@penpal/contract';
+import { limits, type MemberHistory } from '@penpal/contract';
 import { sql, type Expression } from 'kysely';
 import type { SqlValue } from '../../db/prepare-query';
 import { selectDisplayName } from '../members/member-summary';
@@ -12,13 +12,17 @@ const outcomeCounts = sql`json_build_object(
 
 /** The record of the query's `members` row. It holds no address, birth date, letter or draft. */
 export function selectMemberHistory(now: SqlValue<Date>) {
+  // East of UTC, a member passes the age gate up to 14 hours before their birthday in UTC.
   return sql<MemberHistory>`json_build_object(
     'id', members.id,
     'displayName', ${selectDisplayName()},
     'isFormer', members.deleted_at is not null,
     'country', members.country,
     'age', (
-      select extract(year from age(${now}::timestamptz at time zone 'UTC', birth_date))
+      select greatest(
+        ${sql.lit(limits.minimumAge)},
+        extract(year from age(${now}::timestamptz at time zone 'UTC', birth_date))
+      )
       from accounts where accounts.id = members.auth_uid
     ),
     'joinedAt', members.created_at,

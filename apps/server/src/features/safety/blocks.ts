@@ -4,6 +4,7 @@ import type { Database } from '../../db/connection';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
 import { endOpenConnection } from '../letters/end-connection';
 import { lockMembers } from '../members/lock-members';
+import { retirePhotoUrl } from '../members/photos';
 import type { Viewer } from '../members/viewer';
 import { selectDisplayName } from '../members/member-summary';
 import { selectVisibleConnections, selectVisibleMembers } from '../members/visibility';
@@ -41,6 +42,7 @@ export async function storeBlock(
     .values({ blockerId, blockedId, blockedName, createdAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await retirePhotoUrl(transaction, blockerId);
   await endOpenConnection(transaction, {
     actorId: blockerId,
     otherId: blockedId,

@@ -22,6 +22,15 @@ export async function closeCase(
   }
   const state = restrictions.length > 0 ? 'actioned' : 'dismissed';
   await setReportsState(transaction, caseId, state);
+  // Hiding content for another reason does not uphold a report about its author's age.
+  if (!restrictions.some(({ kind }) => kind === 'suspended')) {
+    await transaction
+      .updateTable('reports')
+      .set({ state: 'dismissed' })
+      .where('caseId', '=', caseId)
+      .where('reason', '=', 'underage')
+      .execute();
+  }
   return updateCase(transaction, caseId, { state, closedAt: now, hasPendingAppeal: false });
 }
 

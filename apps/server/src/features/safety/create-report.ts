@@ -40,7 +40,7 @@ async function assertMayReportUnderage(
   }
 }
 
-/** A reporter has one report in a case. A repeat amends it, but cannot retract `underage`. */
+/** A reporter has one report in a case. A repeat adds to its note, and replaces a reason other than `underage`. */
 async function upsertReport(
   transaction: Database,
   report: { caseId: string; reporterId: string; reason: ReportReason; note: string },
@@ -52,7 +52,10 @@ async function upsertReport(
     .onConflict((conflict) =>
       conflict.columns(['caseId', 'reporterId']).doUpdateSet({
         reason: sql`case when reports.reason = 'underage' then 'underage' else excluded.reason end`,
-        note: sql`coalesce(nullif(excluded.note, ''), reports.note)`,
+        note: sql`case
+          when strpos(reports.note, excluded.note) > 0 then reports.note
+          else concat_ws(chr(10), nullif(reports.note, ''), excluded.note)
+        end`,
       }),
     )
     .execute();

@@ -1,23 +1,29 @@
 import { Refusal, restrictionKinds, type Input, type MemberNotice } from '@penpal/contract';
 import { subHours } from 'date-fns';
-import type { Selectable } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
-import type { Tables } from '../../db/tables';
 import { lockMembers } from '../members/lock-members';
 import type { Viewer } from '../members/viewer';
 import { updateCase, type CaseRow } from './cases';
 
-type RestrictionRow = Selectable<Tables['restrictions']>;
+type NoticeRow = InferResult<ReturnType<typeof selectNotices>>[number];
 
 /** Hidden content stays hidden, but its notice and the chance to appeal end after this time. */
 const contentNoticeHours = 30 * 24;
+
+const hiddenPostText = sql<string | null>`(
+  select posts.text from cases join posts on posts.id = cases.target_id
+  where cases.id = restrictions.case_id and restrictions.kind = 'post_hidden'
+    and posts.author_id = restrictions.member_id
+)`;
 
 function selectNotices(db: Database, memberId: string, now: Date) {
   return db
     .selectFrom('restrictions')
     .selectAll()
+    .select(hiddenPostText.as('postText'))
     .where('memberId', '=', memberId)
     .where('liftedAt', 'is', null)
     .where((eb) =>
@@ -28,8 +34,8 @@ function selectNotices(db: Database, memberId: string, now: Date) {
     );
 }
 
-function toNotice({ id, kind, reason, appealState, createdAt }: RestrictionRow): MemberNotice {
-  return { id, kind, reason, appealState, createdAt: createdAt.toISOString() };
+function toNotice({ id, kind, reason, postText, appealState, createdAt }: NoticeRow): MemberNotice {
+  return { id, kind, reason, postText, appealState, createdAt: createdAt.toISOString() };
 }
 
 export async function listNotices(context: Context, viewer: Viewer, input: Input<'listNotices'>) {
@@ -72,13 +78,12 @@ export function appealNotice(context: Context, viewer: Viewer, input: Input<'app
       .where('id', '=', restriction.caseId)
       .executeTakeFirstOrThrow();
     await queueAppeal(transaction, caseRow, now);
-    const appealedRestriction = await transaction
+    await transaction
       .updateTable('restrictions')
       .set({ appealState: 'pending', appealText: input.text })
       .where('id', '=', restriction.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return toNotice(appealedRestriction);
+      .execute();
+    return toNotice({ ...restriction, appealState: 'pending' });
   });
 }
 

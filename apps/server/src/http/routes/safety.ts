@@ -2,6 +2,7 @@ import type { safetyEndpoints } from '@penpal/contract';
 import { deleteAccount } from '../../features/deletion/delete-account';
 import { blockMember, listBlocks, unblockMember } from '../../features/safety/blocks';
 import { createReport } from '../../features/safety/create-report';
+import { listHiddenLetters } from '../../features/safety/list-hidden-letters';
 import { appealNotice, listNotices } from '../../features/safety/notices';
 import type { Handlers } from '../handler';
 import { sessionCookie } from '../session-cookie';
@@ -11,6 +12,7 @@ export const safetyHandlers: Handlers<typeof safetyEndpoints> = {
   unblockMember,
   listBlocks,
   createReport,
+  listHiddenLetters,
   listNotices,
   appealNotice,
   async deleteAccount(context, account, _input, reply) {

@@ -1,0 +1,45 @@
+import type { Input } from '@penpal/contract';
+import { sql, type SqlBool } from 'kysely';
+import type { Context } from '../../context';
+import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
+import type { Viewer } from '../members/viewer';
+import { selectLettersOfConnection, selectVisibleConnections } from '../members/visibility';
+
+/** Without this list, a member could escape a report by blocking the person they wrote to. */
+export async function listHiddenLetters(
+  context: Context,
+  viewer: Viewer,
+  input: Input<'listHiddenLetters'>,
+) {
+  const { db } = context;
+  const hiddenConnections = db
+    .selectFrom('connections')
+    .select('id')
+    .where((eb) => eb.or({ requesterId: viewer.id, recipientId: viewer.id }))
+    .except(selectVisibleConnections(db, viewer.id).select('connection.id'));
+  const receivedLetters = selectLettersOfConnection(
+    db,
+    sql.ref('hidden.id'),
+    viewer.id,
+    context.clock.now(),
+  )
+    .select(['letter.id', 'letter.createdAt', 'letter.arrivesAt'])
+    .where(sql<SqlBool>`not letter.is_mine and letter.body is not null`)
+    .where(isAfterCursor('letter.createdAt', 'letter.id', decodeCursor(input.cursor)))
+    .orderBy('letter.createdAt', 'desc')
+    .orderBy('letter.id', 'desc')
+    .limit(pageRowLimit);
+  const rows = await db
+    .selectFrom(hiddenConnections.as('hidden'))
+    .crossJoinLateral(receivedLetters.as('received'))
+    .selectAll('received')
+    .orderBy('received.createdAt', 'desc')
+    .orderBy('received.id', 'desc')
+    .limit(pageRowLimit)
+    .execute();
+  return buildPage(
+    rows,
+    (row) => row.createdAt,
+    ({ id, arrivesAt }) => ({ id, arrivesAt: arrivesAt.toISOString() }),
+  );
+}

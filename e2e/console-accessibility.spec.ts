@@ -2,7 +2,7 @@ import { uploadPortrait } from '../apps/server/test/support/portraits';
 import { appealLatestNotice, getPageHeading, reportTarget, test } from './support/console';
 import { createMember, expect } from './support/fixtures';
 import { pressButton } from './support/steps';
-import { expectAccessiblePage } from './support/web-accessibility';
+import { expectAccessiblePage } from './support/accessibility';
 
 /** An appealed underage case whose texts are unbroken and at their maximum length. */
 async function createLongestCase(server) {

@@ -1,6 +1,20 @@
-import { readDeviceStorage } from './support/device-storage';
-import { connectMembers, createMember, createMembers, expect, test } from './support/fixtures';
-import { getButton, getVisibleText, letterText, openTab, pressButton } from './support/steps';
+import { readDeviceStorage, waitForCachedText } from './support/device-storage';
+import {
+  connectMembers,
+  createAccount,
+  createMember,
+  createMembers,
+  expect,
+  test,
+} from './support/fixtures';
+import {
+  getButton,
+  getLetterInput,
+  getVisibleText,
+  letterText,
+  openTab,
+  pressButton,
+} from './support/steps';
 
 async function deleteAccount(page) {
   await openTab(page, 'Settings');
@@ -34,4 +48,46 @@ test('deleting an account wipes it from the device', async ({ openApp, server })
 
   const tracePattern = new RegExp([member.id, member.accountId, 'An unfinished thought'].join('|'));
   await expect.poll(() => readDeviceStorage(page)).not.toMatch(tracePattern);
+});
+
+test('an account without a profile is deleted from the age gate', async ({ openApp, server }) => {
+  const page = await openApp(await createAccount(server));
+
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+
+  await expect(getVisibleText(page, 'Your account has been deleted.')).toBeVisible();
+  expect(await server.db.selectFrom('accounts').select('id').execute()).toEqual([]);
+});
+
+test("a device forgets a deleted pen pal's name without opening their thread", async ({
+  openApp,
+  server,
+}) => {
+  const member = await createMember(server);
+  const penPal = await createMember(server, { displayName: 'Philippa' });
+  await connectMembers(penPal, member);
+  const page = await openApp(member, '/settings');
+  await waitForCachedText(page, 'readThread');
+  await penPal.call('deleteAccount');
+
+  await page.reload();
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('Philippa');
+});
+
+test('an ended session leaves the drafts on the device, and not the email address', async ({
+  openApp,
+  server,
+}) => {
+  const [member, recipient] = await createMembers(server, 2);
+  const page = await openApp(member, `/write/${recipient.id}`);
+  await getLetterInput(page).fill(letterText);
+  await server.db.deleteFrom('sessions').execute();
+
+  await page.reload();
+
+  await expect(page.getByText('Your drafts are still on this device.')).toBeVisible();
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(member.email);
+  expect(await readDeviceStorage(page)).toContain(letterText);
 });

@@ -50,7 +50,8 @@ test.describe('the writing desk', { tag: '@desk' }, () => {
       bodies: ['An earlier word.'],
     });
     const page = await openApp(ada, replyPath, { viewport: laptopViewport });
-    await expect(page.getByText(letterWithQuestions)).toBeInViewport();
+    // The first match is the preview in the mailbox, which is off screen.
+    await expect(page.getByText(letterWithQuestions).last()).toBeInViewport();
     await expect(getLetterInput(page)).toBeInViewport();
 
     await pressButton(page, 'Earlier letter');

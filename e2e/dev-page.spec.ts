@@ -4,7 +4,7 @@ import { registerDevPage } from '../dev/server/page/routes';
 import { webBuildDirectory } from '../dev/server/paths';
 import { createMember, expect, test as baseTest } from './support/fixtures';
 import { getVisibleText, pressButton, writeAndSend } from './support/steps';
-import { expectAccessiblePage } from './support/web-accessibility';
+import { expectAccessiblePage } from './support/accessibility';
 
 const test = baseTest.extend({
   server: async ({}, use) => {

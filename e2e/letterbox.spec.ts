@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createModerator, reportTarget } from '../apps/server/test/support/moderation';
+import { createPost } from '../apps/server/test/support/posts';
 import { createMember, createMembers, expect, sendLetter, test } from './support/fixtures';
 import { createAdaAndBen } from './support/pen-pals';
 import {
@@ -75,6 +76,18 @@ test.describe('the letterbox', { tag: '@letterbox' }, () => {
     await pressButton(page, /^Write about this/);
 
     await expect(getLetterInput(page)).toHaveValue('“The swifts are back.”\n\n');
+  });
+
+  test('a quotation alone is not sent', async ({ openApp, server }) => {
+    const [author, reader] = await createMembers(server, 2);
+    await createPost(author, { text: letterText });
+    const page = await openApp(reader, '/square');
+    await pressButton(page, 'Write about this');
+    await expect(getLetterInput(page)).toHaveValue(/first snow/);
+
+    await pressButton(page, 'Send');
+
+    await expect(page.getByRole('alert')).toHaveText('Add some words of your own.');
   });
 
   test('a pasted opener warns its sender and arrives labelled', async ({ openApp, server }) => {

@@ -1,5 +1,6 @@
 import {
   connectMembers,
+  createMember,
   createMembers,
   createRequest,
   expect,
@@ -55,21 +56,20 @@ for (const viewport of [{ width: 390, height: 844 }, laptopViewport]) {
   });
 }
 
-test('a member who blocks the reader can still be reported from the open thread', async ({
+test('a letter whose sender has blocked the reader is reported from Settings', async ({
   openApp,
   server,
 }) => {
   const { ada, ben } = await createAdaAndBen(server);
-  const page = await openApp(ada, '/mailbox');
-  await page.getByRole('link', { name: 'Ben' }).click();
-  await expect(getButton(page, 'Reply')).toBeVisible();
   await ben.call('blockMember', { memberId: ada.id });
-  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
-  await expect(page.getByText("This isn't available any more.")).toBeVisible();
+  const page = await openApp(ada, '/settings');
 
-  await pressButton(page, 'Report or block');
+  await pressButton(page, 'Report a hidden letter');
+  await pressButton(page, /^Report this letter/);
+  await page.getByRole('radio', { name: /^Harassment/ }).click();
+  await pressButton(page, 'Report');
 
-  await expect(getButton(page, /^Report Ben/)).toBeVisible();
+  await expect(page.getByText('A moderator will look at your report.')).toBeVisible();
 });
 
 const triggersByName = {
@@ -93,5 +93,18 @@ for (const [name, triggerUpdate] of Object.entries(triggersByName)) {
     await triggerUpdate(page);
 
     await expect(page.getByRole('tab', { name: 'Mailbox, 2 new' })).toBeVisible();
+  });
+}
+
+for (const viewport of [{ width: 390, height: 844 }, laptopViewport]) {
+  test(`an empty mailbox leads to the picks at ${viewport.width} px`, async ({
+    openApp,
+    server,
+  }) => {
+    const page = await openApp(await createMember(server), '/mailbox', { viewport });
+
+    await pressButton(page, "See today's picks");
+
+    await expect(page.getByRole('tab', { name: 'Picks' })).toHaveAttribute('aria-selected', 'true');
   });
 }

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import { createPost } from '../apps/server/test/support/posts';
 import { chromiumLaunchOptions } from './support/chromium';
-import { readDeviceStorage } from './support/device-storage';
+import { readDeviceStorage, waitForCachedText } from './support/device-storage';
 import {
   connectMembers,
   createMember,
@@ -10,7 +10,7 @@ import {
   sendLetter,
   test,
 } from './support/fixtures';
-import { clearHttpCache, waitForCachedText, waitForServiceWorker } from './support/offline';
+import { clearHttpCache, waitForServiceWorker } from './support/service-worker';
 import {
   getButton,
   getLetterInput,

@@ -64,3 +64,24 @@ test('picks refresh by themselves at local midnight', async ({ openApp, server }
 
   await expect(page.getByRole('link', { name: 'Cleo' })).toBeVisible();
 });
+
+test('an unsaved edit survives a reload', async ({ openApp, server }) => {
+  const page = await openApp(await createMember(server), '/settings/profile');
+  await page.getByLabel('About you').fill('I keep bees.');
+
+  await page.reload();
+
+  await expect(page.getByLabel('About you')).toHaveValue('I keep bees.');
+});
+
+test('an edit that was left without saving does not come back', async ({ openApp, server }) => {
+  const page = await openApp(await createMember(server, { bio: 'I walk.' }), '/settings');
+  await pressButton(page, 'Edit profile');
+  await page.getByLabel('About you').fill('I keep bees.');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Leave');
+
+  await pressButton(page, 'Edit profile');
+
+  await expect(page.getByLabel('About you')).toHaveValue('I walk.');
+});

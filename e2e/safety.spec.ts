@@ -26,7 +26,7 @@ async function createAcquaintances(server) {
 async function blockInOpenSheet(page) {
   await pressButton(page.getByRole('dialog'), /^Block/);
   await pressButton(page, 'Block');
-  await expect(getVisibleText(page, 'You can undo this in Settings')).toBeVisible();
+  await expect(getVisibleText(page, 'You can unblock them in Settings')).toBeVisible();
 }
 
 async function chooseReportReason(page, reason) {

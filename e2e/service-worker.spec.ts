@@ -4,7 +4,7 @@ import { execa } from 'execa';
 import sharp from 'sharp';
 import { startTestServer } from '../apps/server/test/support/test-server';
 import { test as baseTest, createMember, createMembers, expect } from './support/fixtures';
-import { clearHttpCache, waitForServiceWorker } from './support/offline';
+import { clearHttpCache, waitForServiceWorker } from './support/service-worker';
 import { getLetterInput, letterText } from './support/steps';
 
 /** Serves a copy of the web build, so that a test can deploy another release over it. */

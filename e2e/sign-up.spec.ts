@@ -113,3 +113,15 @@ test('sign-out returns to Welcome, also after a reload', async ({ openApp, serve
   await page.goto('/mailbox');
   await expect(page.getByLabel('Email address')).toBeVisible();
 });
+
+test('the code can still be entered after a reload', async ({ openApp, server }) => {
+  const { email } = await createMember(server);
+  const page = await openApp(null);
+  const { code } = await requestSignInMail(page, server.inbox, email);
+
+  await page.reload();
+  await page.getByLabel('Six-digit code').fill(code);
+  await pressButton(page, 'Sign in');
+
+  await expect(getPicksHeading(page)).toBeVisible();
+});

@@ -3,6 +3,7 @@ import type { AppOptions } from '@penpal/server/http/app';
 import { pino } from 'pino';
 import { keepSamplesActive } from '../samples/sample-activity';
 import { seedSamples } from '../samples/seed-samples';
+import { waitForMetro } from './bundlers';
 import { registerDevPage } from './page/routes';
 import { startDevServer } from './start-dev-server';
 
@@ -30,8 +31,11 @@ export function startSeededServer({ metroUrl, ...options }: SeededServerOptions)
       registerDevPage(app, context, inbox);
       // The web app calls its own origin, so the browser must load it from this server.
       if (metroUrl) {
+        const metroStartUp = waitForMetro(metroUrl);
         app.register(fastifyHttpProxy, {
           upstream: metroUrl,
+          // A visit while Metro starts would otherwise get an error page.
+          preHandler: (_request, _reply, done) => void metroStartUp.then(() => done()),
           websocket: true,
           disableRequestLogging: true,
         });

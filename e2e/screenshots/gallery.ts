@@ -11,20 +11,24 @@ const viewports = [
 
 /** Scales text as a phone's system setting does. Runs in the page, and a `scale` of 1 undoes it. */
 function setFontScale(scale) {
-  const elements = [...document.querySelectorAll('[dir=auto], input, textarea')];
-  for (const element of elements) {
+  // react-native-web drops the props that limit scaling, so they are read from React's tree.
+  function getMaxScale(element) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && !('maxFontSizeMultiplier' in Object(fiber.memoizedProps))) fiber = fiber.return;
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber?.memoizedProps ?? {};
+    return allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? Infinity);
+  }
+
+  // The public pages are plain HTML, sized in rem.
+  document.documentElement.style.fontSize = `${scale * 100}%`;
+  for (const element of document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')) {
     Object.assign(element.style, element.unscaledStyle);
     element.unscaledStyle = {
       fontSize: element.style.fontSize,
       lineHeight: element.style.lineHeight,
     };
-  }
-  for (const element of elements) {
-    // react-native-web drops these props, so they are read from React's tree.
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    const { allowFontScaling, maxFontSizeMultiplier } = fiber.return.memoizedProps;
-    const elementScale =
-      allowFontScaling === false ? 1 : Math.min(scale, maxFontSizeMultiplier ?? scale);
+    if (scale === 1) continue;
+    const elementScale = Math.min(scale, getMaxScale(element));
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.style.fontSize = `${parseFloat(fontSize) * elementScale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * elementScale}px`;

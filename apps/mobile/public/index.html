@@ -19,11 +19,16 @@
       }
       html {
         background: #ede6d8;
+        --focus-color: #2c5680;
       }
       @media (prefers-color-scheme: dark) {
         html {
           background: #16181d;
+          --focus-color: #9dbfe3;
         }
+      }
+      :where(:focus-visible) {
+        outline: 2px solid var(--focus-color);
       }
       body {
         margin: 0;

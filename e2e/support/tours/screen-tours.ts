@@ -30,6 +30,7 @@ export async function visitSignUpScreens({ openApp, server }, inspectScreen) {
   await pressButton(page, 'Sign in');
   await pressButton(page, 'Continue');
   await inspectScreen(page, 'age-gate');
+  await inspectSheet(page, inspectScreen, 'Delete account', 'delete-account');
   await page.getByLabel('Day').fill('4');
   await page.getByLabel('Year').fill('1980');
   await pressButton(page, /^Month/);
@@ -186,6 +187,8 @@ export async function visitSettingsScreens({ openApp, server }, inspectScreen) {
   await page.goto('/settings/blocked');
   await inspectScreen(page, 'blocked');
   await inspectSheet(page, inspectScreen, /^Unblock/, 'unblock');
+  await page.goto('/settings/hidden-letters');
+  await inspectScreen(page, 'hidden-letters');
   await page.goto('/settings/letterbox');
   await inspectScreen(page, 'letterbox');
   await page.getByRole('switch', { name: "I'm away" }).click();

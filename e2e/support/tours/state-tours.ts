@@ -1,6 +1,6 @@
 // Each screen that loads data, in its empty, loading, error and offline states.
 import { createMember, expect, grantPremium } from '../fixtures';
-import { getButton, getLetterInput, getVisibleText, letterText, pressButton } from '../steps';
+import { getLetterInput, getVisibleText, letterText, pressButton } from '../steps';
 import { createTourData } from './tour-data';
 
 /** Every read besides the viewer's own account and the service's details. */
@@ -16,29 +16,30 @@ function getPathsByScreenName({ stranger, connectionId }) {
     mailbox: '/mailbox',
     thread: `/letters/${connectionId}`,
     profile: `/members/${stranger.id}`,
-    composer: `/write/${stranger.id}`,
     note: `/notes/${connectionId}`,
     search: '/search?text=lemon',
     blocked: '/settings/blocked',
     letterbox: '/settings/letterbox',
+    'hidden-letters': '/settings/hidden-letters',
     notices: '/settings/notices',
   };
 }
 
-/** Opens Settings, which caches the account and none of the other screens' data. */
-async function openSettings(openApp, member) {
-  const page = await openApp(member, '/settings');
-  await expect(getButton(page, 'Edit profile')).toBeVisible();
+/** Opens the app with `handleRead` answering every read of content, so that none is cached. */
+async function openWithoutContent(openApp, member, handleRead) {
+  const page = await openApp(member, '/healthz');
+  await page.route(contentUrlPattern, handleRead);
   return page;
 }
 
 export async function visitEmptyStates({ openApp, server }, inspectScreen) {
   const member = await createMember(server, { displayName: 'Ada', bio: '' });
-  const page = await openSettings(openApp, member);
+  const page = await openApp(member, '/healthz');
   const pathsByScreenName = {
     picks: '/picks',
     square: '/square',
     requests: '/mailbox?segment=requests',
+    'closed-requests': '/mailbox?segment=closed-requests',
     'pen-pals': '/mailbox',
     'your-turn': '/mailbox?segment=your-turn',
     sent: '/mailbox?segment=sent',
@@ -47,6 +48,7 @@ export async function visitEmptyStates({ openApp, server }, inspectScreen) {
     profile: `/members/${member.id}`,
     'missing-thread': `/letters/${member.id}`,
     blocked: '/settings/blocked',
+    'hidden-letters': '/settings/hidden-letters',
     notices: '/settings/notices',
   };
   for (const [screenName, path] of Object.entries(pathsByScreenName)) {
@@ -57,8 +59,7 @@ export async function visitEmptyStates({ openApp, server }, inspectScreen) {
 
 export async function visitLoadingStates({ openApp, server }, inspectScreen) {
   const tourData = await createTourData(server);
-  const page = await openSettings(openApp, tourData.ada);
-  await page.route(contentUrlPattern, leavePending);
+  const page = await openWithoutContent(openApp, tourData.ada, leavePending);
   for (const [screenName, path] of Object.entries(getPathsByScreenName(tourData))) {
     await page.goto(path);
     await inspectScreen(page, screenName, { isLoading: true });
@@ -67,8 +68,7 @@ export async function visitLoadingStates({ openApp, server }, inspectScreen) {
 
 export async function visitErrorStates({ openApp, server }, inspectScreen) {
   const tourData = await createTourData(server);
-  const page = await openSettings(openApp, tourData.ada);
-  await page.route(contentUrlPattern, refuseAsOverloaded);
+  const page = await openWithoutContent(openApp, tourData.ada, refuseAsOverloaded);
   for (const [screenName, path] of Object.entries(getPathsByScreenName(tourData))) {
     await page.goto(path);
     await expect(getVisibleText(page, "This didn't load").first()).toBeVisible();
@@ -78,11 +78,10 @@ export async function visitErrorStates({ openApp, server }, inspectScreen) {
 
 export async function visitOfflineStates({ openApp, server }, inspectScreen) {
   const tourData = await createTourData(server);
-  const page = await openSettings(openApp, tourData.ada);
-  const { composer, thread } = getPathsByScreenName(tourData);
+  const page = await openApp(tourData.ada, '/healthz');
   const cachedPathsByScreenName = {
-    composer,
-    thread,
+    composer: `/write/${tourData.stranger.id}`,
+    thread: `/letters/${tourData.connectionId}`,
     requests: '/mailbox?segment=requests',
     square: '/square',
     'post-composer': '/square/new',

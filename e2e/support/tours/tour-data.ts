@@ -54,6 +54,8 @@ export async function createTourData(server) {
     body: 'Good day! I paint harbours, and you can see them at example.com/harbours.',
   });
   await sendLetter(ada, invited);
+  await ada.call('saveNote', { id: connectionId, text: 'Her uncle is called Nils.' });
+  await sendLetter(blocked, ada);
   await ada.call('blockMember', { memberId: blocked.id });
   await createPost(requester, {
     text: 'Forty years of flying, and I still look up at every aeroplane.',

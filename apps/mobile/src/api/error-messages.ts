@@ -66,13 +66,14 @@ const messagesByCode: Record<RefusalCode, string | ((details: RefusalDetails) =>
   recipient_unavailable: "This member can't receive letters just now.",
   not_taking_letters: 'Not taking new letters',
   request_pending: 'Your first letter is waiting for their answer.',
-  they_wrote_first:
-    'They wrote first. Accept their letter in your mailbox, then send yours as the reply.',
+  they_wrote_first: 'They wrote first. Accept their letter, then send yours as the reply.',
   request_wait: ({ retryAt }) =>
     `You can write to them again ${retryAt ? `on ${formatDay(retryAt)}` : 'later'}.`,
   connection_changed: 'This changed a moment ago. Here is how it stands now.',
   pasted_opener: 'You have sent nearly the same first letter to other people.',
   draft_limit: `You have ${limits.maxDrafts} drafts. Newer ones stay on this device until you send or discard some.`,
+  note_changed:
+    'This note was also changed on another device. Its new lines are added below. Check it and save again.',
   quota_exceeded: (details) =>
     `You've sent today's ${limits.freeLettersPerDay} free letters. ${describeRetry(details)}`,
   send_rate_limit: `That's ${limits.sends.count} letters in a minute. Wait a moment, then send again.`,

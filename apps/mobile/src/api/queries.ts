@@ -1,6 +1,7 @@
 // A query's key is [endpoint name, input].
 import type { EndpointName, Output, Page, RequestInput } from '@penpal/contract';
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -34,13 +35,11 @@ export function useApiQuery<Name extends EndpointName>(
   });
 }
 
-export function useApiPages<Name extends PagedEndpointName>(
+export function createPagesOptions<Name extends PagedEndpointName>(
   name: Name,
   input: RequestInput<Name>,
-  options: QueryOptions = {},
 ) {
-  return useInfiniteQuery({
-    ...options,
+  return infiniteQueryOptions({
     queryKey: [name, input],
     queryFn: ({ pageParam }): Promise<Output<Name>> =>
       callApi(name, { ...input, cursor: pageParam ?? undefined }),
@@ -48,6 +47,14 @@ export function useApiPages<Name extends PagedEndpointName>(
     initialPageParam: input.cursor ?? null,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
   });
+}
+
+export function useApiPages<Name extends PagedEndpointName>(
+  name: Name,
+  input: RequestInput<Name>,
+  options: QueryOptions = {},
+) {
+  return useInfiniteQuery({ ...options, ...createPagesOptions(name, input) });
 }
 
 export async function fetchAllItems<Item>(

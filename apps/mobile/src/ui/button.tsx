@@ -26,6 +26,7 @@ interface ButtonProps {
 const useStyles = createStyles((colors) => ({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,6 +10,11 @@ export function formatDate(time: string): string {
   return format(parseISO(time), 'd MMMM yyyy');
 }
 
+/** "8 January 2027 at 14:30" */
+export function formatDateAndTime(time: string): string {
+  return format(parseISO(time), "d MMMM yyyy 'at' HH:mm");
+}
+
 /** "Friday 8 January" */
 export function formatDay(time: string): string {
   return format(parseISO(time), 'EEEE d MMMM');

@@ -5,7 +5,8 @@ import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from '
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/connectivity';
 import { Button } from './button';
-import { QueryPlaceholder, Spinner } from './query-placeholder';
+import { QueryPlaceholder } from './query-placeholder';
+import { Spinner } from './spinner';
 import { layoutStyles, space } from './theme';
 
 interface CommonListProps<Item> {
@@ -129,7 +130,7 @@ export function PagedList<Item extends { id: string }>({
         </>
       }
       emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
-      footer={query.hasNextPage ? nextPageControl : footer}
+      footer={query.hasNextPage ? nextPageControl : query.data && footer}
       onRefresh={query.refetch}
       onEndReached={loadNextPage}
     />

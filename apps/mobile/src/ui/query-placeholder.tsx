@@ -2,12 +2,12 @@ import { isRefusal } from '@penpal/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MailX from 'lucide-react-native/icons/mail-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../api/connectivity';
 import { describeError } from '../api/error-messages';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { space, useColors } from './theme';
+import { Card } from './layout';
+import { Skeleton } from './skeleton';
 
 export interface QueryState {
   error: Error | null;
@@ -15,19 +15,9 @@ export interface QueryState {
   refetch: () => unknown;
 }
 
-export function Spinner() {
-  return (
-    <ActivityIndicator
-      aria-label="Loading"
-      color={useColors().pencil}
-      style={{ margin: space.xxl }}
-    />
-  );
-}
-
-/** The loading, offline or error state of a query that has no data. */
-export function QueryPlaceholder({ query }: { query: QueryState }) {
+function FailureState({ query }: { query: QueryState }) {
   const isOnline = useIsOnline();
+
   if (isRefusal(query.error, 'not_found'))
     return <EmptyState glyph={MailX} title={describeError(query.error)} />;
   if (!isOnline) {
@@ -39,7 +29,6 @@ export function QueryPlaceholder({ query }: { query: QueryState }) {
       />
     );
   }
-  if (!query.error) return <Spinner />;
   return (
     <EmptyState glyph={CircleAlert} title="This didn't load" message={describeError(query.error)}>
       <Button
@@ -49,5 +38,15 @@ export function QueryPlaceholder({ query }: { query: QueryState }) {
         onPress={() => void query.refetch()}
       />
     </EmptyState>
+  );
+}
+
+/** The loading, offline or error state of a query that has no data. */
+export function QueryPlaceholder({ query }: { query: QueryState }) {
+  if (useIsOnline() && !query.error) return <Skeleton />;
+  return (
+    <Card role="alert" style={{ padding: 0 }}>
+      <FailureState query={query} />
+    </Card>
   );
 }

@@ -1,22 +1,24 @@
 import { router, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { Column, Row } from './layout';
-import { FixedBar, Heading, Text } from './text';
+import { FixedBar, fixedBarMaxFontScale, Heading, Text } from './text';
 import { createStyles, layoutStyles, space } from './theme';
 
 /** True above a tab bar, which already keeps content clear of the home indicator. */
 export const HasTabBarContext = createContext(false);
 
+/** Actions move to a second line before they squeeze the title below this. */
+const minTitleWidth = 104;
+
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.desk },
   header: { minHeight: 64, paddingVertical: space.sm },
-  // Actions move to a second line before they squeeze the title below this.
-  titleColumn: { flex: 1, minWidth: 132 },
+
   // Keeps a right-to-left name beside the Back button.
   title: { textAlign: 'left' },
   largeHeader: { paddingTop: space.lg },
@@ -63,6 +65,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps) {
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, fixedBarMaxFontScale);
   return (
     <FixedBar>
       <Row
@@ -80,7 +83,7 @@ export function ScreenHeader({
             <IconButton label="Back" glyph={ArrowLeft} onPress={() => goBack(backHref)} />
           </View>
         )}
-        <View style={styles.titleColumn}>
+        <View style={{ flex: 1, minWidth: minTitleWidth * fontScale }}>
           <Heading
             level={1}
             variant={isCompact ? 'heading' : 'title'}

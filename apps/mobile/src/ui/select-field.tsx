@@ -58,9 +58,15 @@ function OptionList({
   onDone,
 }: SelectProps & { onDone: () => void }) {
   const [searchText, setSearchText] = useState('');
-  const matches = searchOptions(options, searchText);
   const isSingleChoice = maxCount === 1;
   const isSearchable = options.length >= minOptionCountToSearch;
+  // A long list opens with the earlier choices on top. Rows do not move while it is open.
+  const [pinnedIds] = useState(isSearchable ? selectedIds : []);
+  const orderedOptions = [
+    ...options.filter(({ id }) => pinnedIds.includes(id)),
+    ...options.filter(({ id }) => !pinnedIds.includes(id)),
+  ];
+  const matches = searchOptions(orderedOptions, searchText);
 
   function selectOption(id: string) {
     onChange(isSingleChoice ? [id] : toggleListItem(selectedIds, id));

@@ -10,7 +10,7 @@ export interface TextProps extends NativeTextProps {
 
 const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
 
-const fixedBarMaxFontScale = 1.3;
+export const fixedBarMaxFontScale = 1.3;
 const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 /** Limits the system text size in a bar that does not scroll, so that the content keeps its room. */

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
+import { create } from 'zustand';
 
 const dayColors = {
   desk: '#EDE6D8',
@@ -75,8 +76,12 @@ export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= wideLayoutWidth;
 }
 
+// Read once and then only from events: Chromium drops a change event if the scheme is read first.
+const useIsNight = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) => useIsNight.setState(colorScheme === 'dark'));
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? nightColors : dayColors;
+  return useIsNight() ? nightColors : dayColors;
 }
 
 /** Returns a hook that gives the day or night version of a style sheet. */
@@ -86,7 +91,7 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const dayStyles = StyleSheet.create(buildStyles(dayColors));
   const nightStyles = StyleSheet.create(buildStyles(nightColors));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? nightStyles : dayStyles;
+    return useIsNight() ? nightStyles : dayStyles;
   };
 }
 

@@ -4,7 +4,13 @@ import { useState } from 'react';
 import { ConfirmSheet } from './confirm-sheet';
 
 /** While `hasChanges`, asks before the screen is left. */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+export function UnsavedChangesGuard({
+  hasChanges,
+  onDiscard,
+}: {
+  hasChanges: boolean;
+  onDiscard: () => Promise<void>;
+}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -16,7 +22,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       message="Your changes will be lost."
       confirmLabel="Leave"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => void onDiscard().then(() => navigation.dispatch(blockedAction))}
       onClose={() => setBlockedAction(null)}
     />
   );

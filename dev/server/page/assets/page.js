@@ -39,7 +39,8 @@ async function refreshActivity() {
 async function signIn(email) {
   const { attemptId, link } = await postJson('/dev/sign-in-links', { email });
   // The app spends a link without asking if this key says that it requested the link itself.
-  localStorage.setItem('session/sign-in-attempt-id', attemptId);
+  const storedAttempt = { attempt: { attemptId, email }, expiresAt: Date.now() + 60_000 };
+  localStorage.setItem('session/sign-in-attempt', JSON.stringify(storedAttempt));
   const { pathname, hash } = new URL(link);
   location.assign(pathname + hash);
 }

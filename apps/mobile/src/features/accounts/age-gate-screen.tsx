@@ -2,7 +2,7 @@ import { endpoints, isRefusal } from '@penpal/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { invalidateEndpoints, updateCachedResponses, useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -12,8 +12,9 @@ import { Column, Row } from '../../ui/layout';
 import { SelectField } from '../../ui/select-field';
 import { Heading, Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { AirmailCard } from './airmail-card';
 import { EntryLayout } from './entry-layout';
-import { SignOutButton } from './sign-out-button';
+import { LeaveButtons } from './leave-buttons';
 import { getDeviceTimeZone } from './time-zone';
 import { useLeaveAccount } from './use-leave-account';
 
@@ -48,6 +49,7 @@ function ConfirmBirthDateSheet({ birthDate, onClose }: { birthDate: string; onCl
 }
 
 export function AgeGateScreen() {
+  const { fontScale } = useWindowDimensions();
   const [day, setDay] = useState('');
   const [month, setMonth] = useState('');
   const [year, setYear] = useState('');
@@ -71,43 +73,43 @@ export function AgeGateScreen() {
 
   return (
     <EntryLayout>
-      <Column gap="sm">
-        <Heading level={1} variant="title">
-          When were you born?
-        </Heading>
-        <Text color="pencil">
-          Pen Pal Letter is for adults. Other members never see your date of birth.
-        </Text>
-      </Column>
-      <Column gap="sm">
-        <Row gap="sm" style={{ alignItems: 'flex-start' }}>
-          <View style={{ flex: 3 }}>
-            <TextField label="Day" inputMode="numeric" value={day} onChangeText={setDay} />
-          </View>
-          <View style={{ flex: 7 }}>
-            <SelectField
-              label="Month"
-              options={months}
-              selectedIds={month ? [month] : []}
-              onChange={([id = '']) => setMonth(id)}
-            />
-          </View>
-          <View style={{ flex: 4 }}>
-            <TextField
-              label="Year"
-              inputMode="numeric"
-              value={year}
-              onChangeText={setYear}
-              onSubmitEditing={checkDate}
-            />
-          </View>
-        </Row>
-        <FieldError error={error} />
-      </Column>
-      <Column gap="sm">
+      <AirmailCard>
+        <Column gap="sm">
+          <Heading level={1} variant="title">
+            When were you born?
+          </Heading>
+          <Text color="pencil">
+            Pen Pal Letter is for adults. Other members never see your date of birth.
+          </Text>
+        </Column>
+        <Column gap="sm">
+          <Row gap="sm" isWrapping style={{ alignItems: 'flex-start' }}>
+            <View style={{ flex: 3, minWidth: 48 * fontScale }}>
+              <TextField label="Day" inputMode="numeric" value={day} onChangeText={setDay} />
+            </View>
+            <View style={{ flex: 7, minWidth: 126 * fontScale }}>
+              <SelectField
+                label="Month"
+                options={months}
+                selectedIds={month ? [month] : []}
+                onChange={([id = '']) => setMonth(id)}
+              />
+            </View>
+            <View style={{ flex: 4, minWidth: 64 * fontScale }}>
+              <TextField
+                label="Year"
+                inputMode="numeric"
+                value={year}
+                onChangeText={setYear}
+                onSubmitEditing={checkDate}
+              />
+            </View>
+          </Row>
+          <FieldError error={error} />
+        </Column>
         <Button label="Continue" onPress={checkDate} />
-        <SignOutButton />
-      </Column>
+      </AirmailCard>
+      <LeaveButtons />
       {dateToConfirm !== undefined && (
         <ConfirmBirthDateSheet
           birthDate={dateToConfirm}

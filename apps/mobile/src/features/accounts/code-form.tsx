@@ -3,15 +3,14 @@ import { endpoints, limits } from '@penpal/contract';
 import { useForm } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { tokenDelivery } from '../../api/refresh-token-store';
-import { startSession } from '../../api/session';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form';
 import { Column } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { fonts } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { useRequestSignIn, type SignInAttempt } from './email-form';
-import { describeSignInError } from './sign-in';
+import { useRequestSignIn } from './email-form';
+import { completeSignIn, describeSignInError, type SignInAttempt } from './sign-in';
 
 interface CodeFormProps {
   attempt: SignInAttempt;
@@ -30,7 +29,7 @@ const codeStyle = {
 export function CodeForm({ attempt, onRequested, onChangeEmail }: CodeFormProps) {
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const onError = (error: Error) => form.setError('code', { message: describeSignInError(error) });
-  const signIn = useApiMutation('signInWithCode', { onSuccess: startSession, onError });
+  const signIn = useApiMutation('signInWithCode', { onSuccess: completeSignIn, onError });
   const requestNewCode = useRequestSignIn((newAttempt) => {
     form.reset();
     onRequested(newAttempt);

@@ -5,17 +5,12 @@ import { useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form';
 import { Column } from '../../ui/layout';
-import { describeSignInError, storeAttemptId } from './sign-in';
-
-export interface SignInAttempt {
-  attemptId: string;
-  email: string;
-}
+import { describeSignInError, storeAttempt, type SignInAttempt } from './sign-in';
 
 export function useRequestSignIn(onRequested: (attempt: SignInAttempt) => void) {
   return useApiMutation('requestSignIn', {
     async onSuccess({ attemptId }, { email }) {
-      await storeAttemptId(attemptId);
+      await storeAttempt({ attemptId, email });
       onRequested({ attemptId, email });
     },
   });

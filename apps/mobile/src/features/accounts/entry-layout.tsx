@@ -12,7 +12,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
     gap: space.xl,
-    padding: space.xl,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xl,
   },
 });
 

@@ -1,16 +1,37 @@
-import { UnreachableError } from '@penpal/contract';
+import { limits, UnreachableError, type Session } from '@penpal/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { describeError } from '../../api/error-messages';
+import { startSession } from '../../api/session';
 
-const attemptIdKey = 'session/sign-in-attempt-id';
+const attemptKey = 'session/sign-in-attempt';
 
-/** Remembers that this app asked for the attempt, so that its link signs in without a tap. */
-export function storeAttemptId(attemptId: string): Promise<void> {
-  return AsyncStorage.setItem(attemptIdKey, attemptId);
+export interface SignInAttempt {
+  attemptId: string;
+  email: string;
 }
 
-export async function isOwnAttempt(attemptId: string): Promise<boolean> {
-  return (await AsyncStorage.getItem(attemptIdKey)) === attemptId;
+/** Remembers the attempt, so that a restart returns to its code and its link needs no tap. */
+export function storeAttempt(attempt: SignInAttempt): Promise<void> {
+  const expiresAt = Date.now() + limits.signInMinutes * 60_000;
+  return AsyncStorage.setItem(attemptKey, JSON.stringify({ attempt, expiresAt }));
+}
+
+export function deleteAttempt(): Promise<void> {
+  return AsyncStorage.removeItem(attemptKey);
+}
+
+export async function readAttempt(): Promise<SignInAttempt | null> {
+  const json = await AsyncStorage.getItem(attemptKey);
+  if (json === null) return null;
+  const { attempt, expiresAt } = JSON.parse(json) as { attempt: SignInAttempt; expiresAt: number };
+  if (expiresAt > Date.now()) return attempt;
+  await deleteAttempt();
+  return null;
+}
+
+export async function completeSignIn(session: Session): Promise<void> {
+  await deleteAttempt();
+  await startSession(session);
 }
 
 export function describeSignInError(error: unknown): string | undefined {

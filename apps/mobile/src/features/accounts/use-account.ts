@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createAccountStorage, type AccountStorage } from '../../api/account-storage';
 import { persistCache } from '../../api/persist-cache';
 import { restoreSession, useSession } from '../../api/session';
-import { restoreStoredMe } from './use-stored-me';
+import { deleteStoredMe, restoreStoredMe } from './use-stored-me';
 
 interface OpenAccount {
   id: string;
@@ -18,7 +18,10 @@ const useOpenAccount = create<{ account: OpenAccount | null }>(() => ({ account:
 async function switchAccount(queryClient: QueryClient, accountId: string | null): Promise<void> {
   const previousAccount = useOpenAccount.getState().account;
   if ((previousAccount?.id ?? null) === accountId) return;
-  previousAccount?.closeCache();
+  if (previousAccount) {
+    previousAccount.closeCache();
+    deleteStoredMe(previousAccount.storage);
+  }
   if (!accountId) {
     useOpenAccount.setState({ account: null });
     return;

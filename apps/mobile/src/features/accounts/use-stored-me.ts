@@ -18,6 +18,10 @@ export async function restoreStoredMe(
     queryClient.setQueryData(queryKey, me, { updatedAt: 0 });
 }
 
+export function deleteStoredMe(storage: AccountStorage): void {
+  void storage.writeItem(storageKey, null);
+}
+
 export function useStoredMe(storage: AccountStorage | null, me: Me | undefined): void {
   useEffect(() => {
     // A failed write only loses the copy.

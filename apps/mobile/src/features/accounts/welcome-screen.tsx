@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeRefusal } from '../../api/error-messages';
 import { useSession, type SessionEndReason } from '../../api/session';
@@ -8,11 +8,13 @@ import { Notice } from '../../ui/notice';
 import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Envelope } from '../styles/envelope';
+import { AirmailCard } from './airmail-card';
 import { AppleSignInButton } from './apple-sign-in-button';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 import { EntryLayout } from './entry-layout';
 import { PolicyLinks } from './policy-links';
+import { deleteAttempt, readAttempt } from './sign-in';
 
 const messagesByEndReason: Record<SessionEndReason, string | null> = {
   'signed-out': null,
@@ -63,14 +65,25 @@ export function WelcomeScreen() {
   });
   const endMessage = useSession(({ endReason }) => endReason && messagesByEndReason[endReason]);
 
+  useEffect(() => {
+    void readAttempt().then((attempt) => attempt && setAttempt(attempt));
+  }, []);
+
+  function changeEmail() {
+    void deleteAttempt();
+    setAttempt({ email });
+  }
+
   if (attemptId) {
     return (
       <EntryLayout>
-        <CodeForm
-          attempt={{ email, attemptId }}
-          onRequested={setAttempt}
-          onChangeEmail={() => setAttempt({ email })}
-        />
+        <AirmailCard>
+          <CodeForm
+            attempt={{ email, attemptId }}
+            onRequested={setAttempt}
+            onChangeEmail={changeEmail}
+          />
+        </AirmailCard>
       </EntryLayout>
     );
   }

@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useStore } from 'zustand';
 import { useIsOnline } from '../../api/connectivity';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
-import { Screen, ScreenHeader } from '../../ui/screen';
+import { Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 import { useDraftStore } from '../drafts/draft-store';
 import { Composer } from './composer';
 import { useRecipient, type Recipient } from './use-recipient';
 
-/** Keeps a draft within reach when its recipient is gone, or is not in the cache while offline. */
+/** Keeps a draft within reach when its recipient is gone, or is not in the cache and cannot load. */
 function createUnknownRecipient(id: string, isNotFound: boolean): Recipient {
   return {
     member: { id, displayName: 'a member', photoUrl: null, country: null, isFormer: false },
@@ -28,13 +28,15 @@ export function ComposerScreen() {
   const areDraftsLoaded = useStore(useDraftStore().state, (state) => state.isLoaded);
   const { recipient, query } = useRecipient(memberId, connectionId);
   const isNotFound = isRefusal(query.error, 'not_found');
-  const isRecipientExpected = useIsOnline() && !recipient && !isNotFound;
+  const isRecipientExpected = useIsOnline() && !recipient && !query.error;
 
   if (!areDraftsLoaded || isRecipientExpected) {
     return (
       <Screen>
         <ScreenHeader title="Your letter" backHref="/mailbox" />
-        <QueryPlaceholder query={query} />
+        <ScreenBody>
+          <QueryPlaceholder query={query} />
+        </ScreenBody>
       </Screen>
     );
   }

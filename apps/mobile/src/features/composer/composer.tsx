@@ -1,4 +1,5 @@
 import { isRefusal } from '@penpal/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
@@ -9,11 +10,13 @@ import { KeyboardScrollView, useKeyboardHeight } from '../../ui/keyboard';
 import { ErrorNotice, Notice } from '../../ui/notice';
 import { Screen, ScreenFooter, ScreenHeader } from '../../ui/screen';
 import { layoutStyles, space, useIsWideLayout } from '../../ui/theme';
+import { useOwnMember } from '../accounts/use-own-member';
 import { useDraftEditor } from '../drafts/use-draft-editor';
 import { VersionChooser } from '../drafts/version-chooser';
 import { ComposerToolbar } from './composer-toolbar';
 import { DraftSheet } from './draft-sheet';
 import { DraftStatus } from './draft-status';
+import { findLastStyle } from './find-last-style';
 import { insertText } from './insert-text';
 import { RecipientNotices } from './recipient-notices';
 import { ReferencePanel } from './reference-panel';
@@ -40,11 +43,15 @@ function isSendShortcut({ nativeEvent }: TextInputKeyPressEvent): boolean {
 
 export function Composer({ recipient, postId }: { recipient: Recipient; postId?: string }) {
   const { member, connectionId, writingRefusal } = recipient;
-  const editor = useDraftEditor(member.id);
+  const queryClient = useQueryClient();
+  const { isPremium } = useOwnMember();
+  const editor = useDraftEditor(member.id, () =>
+    findLastStyle(queryClient, connectionId, isPremium),
+  );
   const { draft } = editor;
-  const send = useSendLetter(editor);
+  const quotation = useQuotedPost(editor, writingRefusal ? undefined : postId);
+  const send = useSendLetter(editor, quotation);
   const hasResetStyle = useLapsedStyleReset(editor);
-  useQuotedPost(editor, writingRefusal ? undefined : postId);
   const cursorIndexRef = useRef(Infinity);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   // Between their letter and the keyboard, the draft needs all the room that is left.

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Disclosure } from '../../ui/disclosure';
+import { InertView } from '../../ui/inert-view';
 import { useKeyboardHeight } from '../../ui/keyboard';
 import { FixedBar } from '../../ui/text';
 import { createStyles, layoutStyles, space, useIsWideLayout } from '../../ui/theme';
@@ -17,6 +19,8 @@ const maxHeightShare = 0.42;
 const useStyles = createStyles((colors) => ({
   sidePanel: { flex: 0.85 },
   topPanel: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.rule },
+  // Stays mounted, so that the reader finds their place again.
+  collapsed: { height: 0, overflow: 'hidden' },
   letters: { paddingBottom: space.lg },
 }));
 
@@ -25,6 +29,8 @@ export function ReferencePanel({ isOpen, onOpenChange, ...props }: ReferencePane
   const styles = useStyles();
   const visibleHeight =
     useWindowDimensions().height - useSafeAreaInsets().top - useKeyboardHeight();
+  const [hasBeenOpened, setHasBeenOpened] = useState(isOpen);
+  if (isOpen && !hasBeenOpened) setHasBeenOpened(true);
   const letters = (
     <ScrollView
       tabIndex={0}
@@ -38,7 +44,11 @@ export function ReferencePanel({ isOpen, onOpenChange, ...props }: ReferencePane
   if (useIsWideLayout()) return <View style={styles.sidePanel}>{letters}</View>;
   return (
     <View style={[styles.topPanel, { maxHeight: maxHeightShare * visibleHeight }]}>
-      {isOpen && letters}
+      {hasBeenOpened && (
+        <InertView isInert={!isOpen} style={isOpen ? layoutStyles.shrink : styles.collapsed}>
+          {letters}
+        </InertView>
+      )}
       <FixedBar>
         <Disclosure
           label={isOpen ? 'Put their letter away' : 'Show their letter'}

@@ -8,8 +8,9 @@ import { formatDate } from '../../ui/dates';
 import { Column, Row } from '../../ui/layout';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
 import { Text } from '../../ui/text';
-import { layoutStyles } from '../../ui/theme';
+import { layoutStyles, useIsWideLayout } from '../../ui/theme';
 import { LetterView } from '../letters/letter-view';
+import { NoteCard } from './note-card';
 import { QuestionChecklist, type ChecklistProps } from './question-checklist';
 
 export interface TheirLettersProps extends ChecklistProps {
@@ -25,6 +26,7 @@ export const TheirLetters = memo(function TheirLetters({
 }: TheirLettersProps) {
   const query = useApiPages('readThread', { id: connectionId });
   const { hasNextPage, fetchNextPage, data } = query;
+  const isWide = useIsWideLayout();
   const [letterIndex, setLetterIndex] = useState(0);
   const letters = (data?.pages ?? [])
     .flatMap((page) => page.items)
@@ -36,7 +38,7 @@ export const TheirLetters = memo(function TheirLetters({
   }, [letter, hasNextPage, fetchNextPage, data]);
 
   return (
-    <Column>
+    <Column gap="sm">
       <Row gap="xs">
         <IconButton
           label="Earlier letter"
@@ -54,8 +56,9 @@ export const TheirLetters = memo(function TheirLetters({
           onPress={() => setLetterIndex(letterIndex - 1)}
         />
       </Row>
+      <NoteCard connectionId={connectionId} />
       {letter && <QuestionChecklist letter={letter} {...checklist} />}
-      {letter && <LetterView letter={letter} penPal={penPal} />}
+      {letter && <LetterView letter={letter} penPal={penPal} isCompact={!isWide} />}
       {!letter &&
         (data && !hasNextPage ? (
           <Text color="pencil" isCentered>

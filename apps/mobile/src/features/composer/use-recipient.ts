@@ -8,6 +8,7 @@ export interface Recipient extends Pick<
 > {
   connectionId?: string;
   pace?: Pace;
+  isRequest?: boolean;
   /** Empty unless the letter is a request. */
   firstLetterQuestion: string;
 }
@@ -59,6 +60,7 @@ export function useRecipient(
       waitUntil,
       awayUntil,
       connectionId: profile.connection?.id,
+      isRequest: !profile.connection,
       firstLetterQuestion,
     },
   };

@@ -1,4 +1,4 @@
-import { isRefusal, limits } from '@penpal/contract';
+import { isRefusal, limits, Refusal } from '@penpal/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { assertValidText } from '../../api/assert-valid-text';
@@ -9,11 +9,16 @@ import type { DraftEditor } from '../drafts/use-draft-editor';
 import { cacheConnection, cacheSentLetter } from '../letters/letter-cache';
 import { openPaywall } from '../premium/open-paywall';
 
-export function useSendLetter(editor: DraftEditor) {
+export function useSendLetter(editor: DraftEditor, quotation: string | undefined) {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({ shouldWarnIfPasted }: { shouldWarnIfPasted: boolean }) {
       const { id, recipientId, body, stationeryId, envelopeId } = await editor.saveDraft();
+      if (body.trim() === quotation) {
+        throw new Refusal('invalid_input', {
+          fieldErrors: { body: 'Add some words of your own.' },
+        });
+      }
       assertValidText('body', body, limits.letterBody);
       const result = await callApi('sendLetter', {
         id,

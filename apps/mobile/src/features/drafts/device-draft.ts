@@ -1,4 +1,4 @@
-// Drafts that stay on one device: a post, or an edit to a private note.
+// Drafts that stay on one device: a post, or an edit to a private note or the profile.
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAccountStorage, type AccountStorage } from '../../api/account-storage';

@@ -14,6 +14,8 @@ export interface DraftContent {
   tickedQuestions: string[];
 }
 
+export type DraftStyle = Pick<DraftContent, 'stationeryId' | 'envelopeId'>;
+
 /** The format of a draft on the device. Later releases must be able to read it. */
 export interface LocalDraft extends DraftContent {
   /** Becomes the letter's id. */

@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAutosave } from '../../ui/use-autosave';
 import {
   addOtherVersion,
   emptyDraftContent,
   hasUnsyncedChange,
+  isDraftEmpty,
   type DraftContent,
+  type DraftStyle,
   type LocalDraft,
 } from './draft';
 import { useDraftStore, useStoredDraft, type DraftStore } from './draft-store';
@@ -17,6 +19,8 @@ interface EditorState {
   unsavedChanges: DraftChanges | null;
   /** The stored body that `unsavedChanges` started from. */
   baseBody: string;
+  /** The style that an empty draft shows, until the first change makes it the draft's own. */
+  initialStyle: DraftStyle | null;
   hasSaveFailed: boolean;
 }
 
@@ -34,20 +38,30 @@ function createDraft(recipientId: string): LocalDraft {
   };
 }
 
-function createDraftEditor(store: DraftStore, recipientId: string) {
+function hasContent(draft: LocalDraft | null | undefined): boolean {
+  return Boolean(draft && !isDraftEmpty(draft));
+}
+
+function createDraftEditor(store: DraftStore, recipientId: string, initialStyle: DraftStyle) {
   const state = createStore<EditorState>(() => ({
     unsavedChanges: null,
     baseBody: '',
+    initialStyle,
     hasSaveFailed: false,
   }));
 
   const getStoredDraft = () => store.state.getState().draftsByRecipientId[recipientId];
 
   function changeDraft(changes: DraftChanges): void {
-    const storedBody = getStoredDraft()?.body ?? '';
-    state.setState(({ unsavedChanges, baseBody }) => ({
-      unsavedChanges: { ...unsavedChanges, ...changes },
-      baseBody: unsavedChanges ? baseBody : storedBody,
+    const storedDraft = getStoredDraft();
+    state.setState(({ unsavedChanges, baseBody, initialStyle }) => ({
+      unsavedChanges: {
+        ...(!hasContent(storedDraft) && initialStyle),
+        ...unsavedChanges,
+        ...changes,
+      },
+      baseBody: unsavedChanges ? baseBody : (storedDraft?.body ?? ''),
+      initialStyle: null,
     }));
   }
 
@@ -101,20 +115,25 @@ function createDraftEditor(store: DraftStore, recipientId: string) {
   return { state, changeDraft, saveDraft, clearDraft, clearSentDraft };
 }
 
-export function useDraftEditor(recipientId: string) {
+export function useDraftEditor(recipientId: string, getInitialStyle: () => DraftStyle) {
   const store = useDraftStore();
-  const { state, ...actions } = useMemo(
-    () => createDraftEditor(store, recipientId),
-    [store, recipientId],
+  const [{ state, ...actions }] = useState(() =>
+    createDraftEditor(store, recipientId, getInitialStyle()),
   );
-  const { unsavedChanges, hasSaveFailed } = useStore(state);
+  const { unsavedChanges, initialStyle, hasSaveFailed } = useStore(state);
   const storedDraft = useStoredDraft(recipientId);
   useAutosave(actions.saveDraft);
   useEffect(() => store.requestSync(), [store]);
 
   return {
     ...actions,
-    draft: { ...emptyDraftContent, otherVersions: [], ...storedDraft, ...unsavedChanges },
+    draft: {
+      ...emptyDraftContent,
+      otherVersions: [],
+      ...storedDraft,
+      ...(!hasContent(storedDraft) && initialStyle),
+      ...unsavedChanges,
+    },
     isSaved: storedDraft !== null && unsavedChanges === null,
     isSynced: storedDraft !== null && !hasUnsyncedChange(storedDraft),
     hasSaveFailed,

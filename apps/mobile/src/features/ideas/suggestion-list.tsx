@@ -8,7 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { MemberText } from '../../ui/member-text';
 import { ErrorNotice, Notice } from '../../ui/notice';
-import { Spinner } from '../../ui/query-placeholder';
+import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { createStyles, layoutStyles, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';

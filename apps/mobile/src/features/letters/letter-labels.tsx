@@ -2,10 +2,10 @@ import type { Caution, LetterLabels, MemberSummary } from '@penpal/contract';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { Button } from '../../ui/button';
 import { Tag } from '../../ui/chip';
+import { formatList } from '../../ui/format-list';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { layoutStyles } from '../../ui/theme';
 import { openSafetySheet } from '../safety/safety-sheet-host';
 
 const cautionNames: Record<Caution, string> = {
@@ -31,11 +31,12 @@ export function LetterLabelList({
         </Row>
       )}
       {letter.cautions.length > 0 && (
-        <Row gap="sm">
+        <Row gap="sm" isWrapping>
+          {' '}
           <Icon glyph={ShieldAlert} color="pencil" />
-          <Text variant="caption" color="pencil" style={layoutStyles.fill}>
+          <Text variant="caption" color="pencil" style={{ flex: 1, minWidth: 150 }}>
             This letter mentions{' '}
-            {letter.cautions.map((caution) => cautionNames[caution]).join(' and ')}. Take your time,
+            {formatList(letter.cautions.map((caution) => cautionNames[caution]))}. Take your time,
             and never send money.
           </Text>
           <Button

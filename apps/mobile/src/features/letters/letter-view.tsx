@@ -1,7 +1,7 @@
-import type { Letter, MemberSummary } from '@penpal/contract';
+import { stationeryArt, type Letter, type MemberSummary } from '@penpal/contract';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDay } from '../../ui/dates';
-import { Column } from '../../ui/layout';
+import { Card, Column } from '../../ui/layout';
 import { MemberText } from '../../ui/member-text';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -22,46 +22,25 @@ const styles = StyleSheet.create({
   envelope: { alignItems: 'center', paddingVertical: space.lg },
 });
 
-/** A letter as its sheet, or as its envelope while it is unread or in transit. */
-export function LetterView({
-  letter,
-  penPal,
-  passage,
-}: {
+interface LetterViewProps {
   letter: Letter;
   penPal: MemberSummary;
   passage?: Passage;
+  /** Leaves out the ornament, dateline and signature, for a panel with little room. */
+  isCompact?: boolean;
+}
+
+function SealedLetter({
+  letter,
+  sender,
+  recipient,
+}: {
+  letter: Letter;
+  sender: MemberSummary;
+  recipient: MemberSummary;
 }) {
-  const viewer = useOwnMember();
   const openLetter = useOpenLetter();
   const envelopeWidth = Math.min(useWindowDimensions().width - 2 * space.xl, maxEnvelopeWidth);
-  const [sender, recipient] = letter.isMine ? [viewer, penPal] : [penPal, viewer];
-
-  if (letter.body !== null && !letter.isUnread) {
-    const inkStyle = getInkStyle(letter.stationeryId);
-    return (
-      <Column gap="sm">
-        <LetterLabelList letter={letter} sender={sender} />
-        <View>
-          <LetterSheet
-            stationeryId={letter.stationeryId}
-            sender={sender}
-            writtenAt={letter.createdAt}
-          >
-            {passage ? (
-              <PassageText body={letter.body} passage={passage} style={inkStyle} />
-            ) : (
-              <MemberText selectable text={letter.body} style={inkStyle} />
-            )}
-          </LetterSheet>
-          <View style={styles.belowSheet}>
-            {!letter.isMine && <LetterSafetyButton letterId={letter.id} sender={sender} />}
-          </View>
-        </View>
-      </Column>
-    );
-  }
-
   const envelope = (
     <Column style={styles.envelope}>
       <Envelope
@@ -84,5 +63,52 @@ export function LetterView({
     >
       {envelope}
     </Touchable>
+  );
+}
+
+function OpenLetter({
+  letter,
+  body,
+  sender,
+  passage,
+  isCompact,
+}: Omit<LetterViewProps, 'penPal'> & { body: string; sender: MemberSummary }) {
+  const { stationeryId } = letter;
+  const inkStyle = getInkStyle(stationeryId);
+  const text = passage ? (
+    <PassageText body={body} passage={passage} style={inkStyle} />
+  ) : (
+    <MemberText selectable text={body} style={inkStyle} />
+  );
+  return (
+    <View>
+      {isCompact ? (
+        <Card style={{ backgroundColor: stationeryArt[stationeryId].paper }}>{text}</Card>
+      ) : (
+        <LetterSheet stationeryId={stationeryId} sender={sender} writtenAt={letter.createdAt}>
+          {text}
+        </LetterSheet>
+      )}
+      <View style={styles.belowSheet}>
+        {!letter.isMine && <LetterSafetyButton letterId={letter.id} sender={sender} />}
+      </View>
+    </View>
+  );
+}
+
+/** A letter as its sheet, or as its envelope while it is unread or in transit. */
+export function LetterView({ penPal, ...props }: LetterViewProps) {
+  const { letter } = props;
+  const viewer = useOwnMember();
+  const [sender, recipient] = letter.isMine ? [viewer, penPal] : [penPal, viewer];
+  return (
+    <Column gap="sm">
+      <LetterLabelList letter={letter} sender={sender} />
+      {letter.body === null || letter.isUnread ? (
+        <SealedLetter letter={letter} sender={sender} recipient={recipient} />
+      ) : (
+        <OpenLetter {...props} body={letter.body} sender={sender} />
+      )}
+    </Column>
   );
 }

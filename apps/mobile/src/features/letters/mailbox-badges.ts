@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { invalidateEndpoints, useApiQuery } from '../../api/queries';
+import { prefetchMailbox } from './prefetch-mailbox';
 
 const pollIntervalMs = 60_000;
 const noBadges = { requestCount: 0, penPalUnreadCount: 0, pastUnreadCount: 0 };
@@ -13,7 +14,7 @@ export function useMailboxBadges() {
   };
 }
 
-/** Polls the badge counts while the app is open, and refetches the mailbox when they change. */
+/** Polls the badge counts while the app is open, and fetches the mailbox when they change. */
 export function useMailboxPolling(): void {
   const queryClient = useQueryClient();
   const badges = useApiQuery('getMailboxBadges', {}, { refetchInterval: pollIntervalMs }).data;
@@ -23,5 +24,6 @@ export function useMailboxPolling(): void {
     previousBadgesRef.current = badges;
     if (previousBadges && previousBadges !== badges)
       invalidateEndpoints(queryClient, ['listMailbox', 'readThread']);
+    if (badges) void prefetchMailbox(queryClient);
   }, [badges, queryClient]);
 }

@@ -11,9 +11,11 @@ import { useConnectionChange } from './use-connection-change';
 /** Accept and Decline, or Withdraw, as the connection allows. */
 export function RequestActions({
   connection,
+  onDeclined,
   children,
 }: {
   connection: Connection;
+  onDeclined?: () => void;
   children?: ReactNode;
 }) {
   const { id, actions, member } = connection;
@@ -24,7 +26,7 @@ export function RequestActions({
   );
   // No confirmation: the letter stays readable, and the member who declined may still write.
   const decline = useConnectionChange('declineRequest', () =>
-    showToast('Declined. The letter is kept under Pen pals, in Past.'),
+    showToast('Declined. The letter is kept under Closed.'),
   );
   const withdraw = useConnectionChange('withdrawRequest', closeSheet);
   const buttonProps = { isDisabled: !useIsOnline(), style: { flexGrow: 1, flexBasis: 90 } };
@@ -48,7 +50,7 @@ export function RequestActions({
             label="Decline"
             variant="secondary"
             isBusy={decline.isPending}
-            onPress={() => decline.mutate({ id })}
+            onPress={() => decline.mutate({ id }, { onSuccess: onDeclined })}
           />
         )}
         {actions.includes('accept') && (

@@ -16,7 +16,11 @@ export function useConnectionChange<Name extends ConnectionEndpointName>(
   return useApiMutation(name, {
     onSuccess(response) {
       cacheConnection(queryClient, response.connection);
-      invalidateEndpoints(queryClient, ['getMailboxBadges']);
+      // A farewell can move the member's own photo to a new URL.
+      invalidateEndpoints(
+        queryClient,
+        name === 'endCorrespondence' ? ['getMailboxBadges', 'getMe'] : ['getMailboxBadges'],
+      );
       onChanged?.();
     },
     onError(error) {

@@ -7,7 +7,7 @@ import { MemberText } from '../../ui/member-text';
 import { Text } from '../../ui/text';
 import { layoutStyles, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useStoredDraft } from '../drafts/draft-store';
+import { DraftLine } from '../drafts/draft-line';
 import { describeStatus } from '../letters/connection-status';
 import { LetterLabelList } from '../letters/letter-labels';
 import { RequestActions } from '../letters/request-actions';
@@ -16,13 +16,13 @@ import { MemberHeading } from '../members/member-heading';
 import { Envelope } from '../styles/envelope';
 
 function LastLetterLine({
-  connection: { lastLetter, unreadCount, state },
+  connection: { lastLetter, unreadCount, state, acceptedAt },
 }: {
   connection: Connection;
 }) {
   if (!lastLetter) return null;
   // A request shows its start, so that its recipient can decide from the list.
-  if (lastLetter.preview !== null && (unreadCount === 0 || state === 'pending')) {
+  if (lastLetter.preview !== null && (unreadCount === 0 || acceptedAt === null)) {
     return (
       <MemberText
         text={lastLetter.preview}
@@ -53,8 +53,8 @@ interface ConnectionRowProps {
 export function ConnectionRow({ connection, segment, isSelected, onPress }: ConnectionRowProps) {
   const { member, lastLetter } = connection;
   const colors = useColors();
-  const draftBody = useStoredDraft(member.id)?.body.trim();
-  const isStatusShown = segment === 'sent' || segment === 'past';
+
+  const isStatusShown = segment === 'sent' || connection.endedAt !== null;
   return (
     <Card style={isSelected && { boxShadow: `0 0 0 2px ${colors.wax}` }}>
       <Touchable role="link" onPress={onPress}>
@@ -63,7 +63,7 @@ export function ConnectionRow({ connection, segment, isSelected, onPress }: Conn
             member={member}
             detail={`${lastLetter?.isMine ? 'You' : 'They'} wrote ${formatTimeAgo(connection.lastLetterAt)}`}
           >
-            {segment !== 'requests' && <Badge count={connection.unreadCount} />}
+            {connection.acceptedAt !== null && <Badge count={connection.unreadCount} />}
           </MemberHeading>
           {isStatusShown && (
             <Row>
@@ -71,11 +71,7 @@ export function ConnectionRow({ connection, segment, isSelected, onPress }: Conn
             </Row>
           )}
           <LastLetterLine connection={connection} />
-          {Boolean(draftBody) && (
-            <Text variant="caption" color="wax" numberOfLines={1}>
-              Draft: {draftBody?.slice(0, 120)}
-            </Text>
-          )}
+          <DraftLine recipientId={member.id} />
         </Column>
       </Touchable>
       {segment === 'requests' && lastLetter && (

@@ -3,13 +3,20 @@ import Archive from 'lucide-react-native/icons/archive';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import Mails from 'lucide-react-native/icons/mails';
 import Send from 'lucide-react-native/icons/send';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { useOpenTab } from '../../ui/use-open-tab';
 
 const emptyStatesBySegment = {
   requests: {
     glyph: Mailbox,
     title: 'No requests',
     message: 'When someone new writes to you, their first letter waits here.',
+  },
+  'closed-requests': {
+    glyph: Archive,
+    title: 'No closed requests',
+    message: 'A request that you decline, or its sender withdraws, is kept here.',
   },
   'pen-pals': {
     glyph: Mails,
@@ -28,11 +35,18 @@ const emptyStatesBySegment = {
   },
   past: {
     glyph: Archive,
-    title: 'No past correspondences',
-    message: 'When one ends, its letters stay here for you to read.',
+    title: 'No past pen pals',
+    message: 'When a correspondence ends, its letters stay here for you to read.',
   },
 };
 
 export function EmptyMailbox({ segment }: { segment: MailboxSegment }) {
-  return <EmptyState {...emptyStatesBySegment[segment]} />;
+  const openTab = useOpenTab();
+  return (
+    <EmptyState {...emptyStatesBySegment[segment]}>
+      {(segment === 'pen-pals' || segment === 'sent') && (
+        <Button label="See today's picks" variant="secondary" onPress={() => openTab('/picks')} />
+      )}
+    </EmptyState>
+  );
 }

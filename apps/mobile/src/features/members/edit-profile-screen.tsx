@@ -32,7 +32,10 @@ export function EditProfileScreen() {
         {form.errorMessage !== undefined && <Notice tone="error" message={form.errorMessage} />}
         <Button label="Save" isBusy={form.isSaving} onPress={form.submitForm} />
       </ScreenFooter>
-      <UnsavedChangesGuard hasChanges={form.hasChanges && !form.isSaved} />
+      <UnsavedChangesGuard
+        hasChanges={form.hasChanges && !form.isSaved}
+        onDiscard={form.clearDraft}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
 import type { MemberSummary } from '@penpal/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getCountryName } from '../../ui/catalogue-names';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { layoutStyles } from '../../ui/theme';
 import { Stamp } from '../styles/stamp';
 
 interface MemberHeadingProps {
@@ -16,17 +15,22 @@ interface MemberHeadingProps {
   children?: ReactNode;
 }
 
+/** With less room than this, as under large text, the name moves below the stamp. */
+const minNameWidth = 115;
+
 /** A member's stamp, name and country. */
 export function MemberHeading({ member, stampWidth = 52, detail, children }: MemberHeadingProps) {
+  const minWidth = minNameWidth * useWindowDimensions().fontScale;
   return (
-    <Row>
+    <Row isWrapping>
+      {' '}
       <Stamp member={member} width={stampWidth} />
-      <View style={layoutStyles.fill}>
-        <Text variant="heading" numberOfLines={2} style={{ textAlign: 'left' }}>
+      <View style={{ flex: 1, minWidth }}>
+        <Text variant="heading" maxFontSizeMultiplier={1.5} style={{ textAlign: 'left' }}>
           {member.displayName}
         </Text>
         {member.country !== null && (
-          <Text variant="postmark" color="pencil" numberOfLines={1}>
+          <Text variant="postmark" color="pencil">
             {getCountryName(member.country)}
           </Text>
         )}

@@ -2,8 +2,8 @@ import { limits, Refusal } from '@penpal/contract';
 import { lazy, Suspense, useRef, useState } from 'react';
 import { describeError } from '../../api/error-messages';
 import { Button } from '../../ui/button';
-import { Spinner } from '../../ui/query-placeholder';
 import { Sheet } from '../../ui/sheet';
+import { Spinner } from '../../ui/spinner';
 import type { PhotoPickerProps } from './picked-photo';
 
 const PhotoCropper = lazy(() => import('./photo-cropper.web'));

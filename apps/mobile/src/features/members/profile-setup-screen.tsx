@@ -7,8 +7,8 @@ import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
+import { LeaveButtons } from '../accounts/leave-buttons';
 import { PolicyLinks } from '../accounts/policy-links';
-import { SignOutButton } from '../accounts/sign-out-button';
 import { ProfileFields } from './profile-fields';
 import { useProfileForm, type ProfileForm } from './use-profile-form';
 
@@ -46,7 +46,7 @@ export function ProfileSetupScreen() {
       <ScreenBody>
         <ProfileFields form={form} />
         <TermsAgreement form={form} />
-        <SignOutButton />
+        <LeaveButtons />
       </ScreenBody>
       <ScreenFooter>
         {form.errorMessage !== undefined && <Notice tone="error" message={form.errorMessage} />}

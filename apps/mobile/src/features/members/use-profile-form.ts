@@ -7,6 +7,8 @@ import { callApi } from '../../api/call-api';
 import { describeError, getFieldErrors } from '../../api/error-messages';
 import { invalidateEndpoints, updateCachedResponses } from '../../api/queries';
 import { showFieldErrors } from '../../ui/form';
+import { formatList } from '../../ui/format-list';
+import { useFormDraft } from '../drafts/use-form-draft';
 import type { PickedPhoto } from './picked-photo';
 
 type ProfileInput = RequestInput<'saveProfile'>;
@@ -57,9 +59,12 @@ export function useProfileForm(member: OwnMember | null) {
     resolver: zodResolver(profileInputSchema),
     defaultValues: getDefaultValues(member),
   });
+  const clearDraft = useFormDraft(member ? 'profile' : 'profile-setup', form);
+
   const mutation = useMutation({
     mutationFn: (input: ProfileInput) => saveProfile(input, photo),
-    onSuccess(savedMember) {
+    async onSuccess(savedMember) {
+      await clearDraft();
       updateCachedResponses(queryClient, 'getMe', {}, (me) => ({ ...me, member: savedMember }));
       void queryClient.invalidateQueries({ refetchType: 'none' });
       invalidateEndpoints(queryClient, ['listPicks', 'getMember']);
@@ -72,7 +77,7 @@ export function useProfileForm(member: OwnMember | null) {
   const invalidFields = Object.keys(errors).map(
     (name) => fieldDescriptions[name] ?? 'the marked field',
   );
-  if (invalidFields.length > 0) errorMessage = `Please check ${invalidFields.join(', ')}.`;
+  if (invalidFields.length > 0) errorMessage = `Please check ${formatList(invalidFields)}.`;
   else if (mutation.error && Object.keys(getFieldErrors(mutation.error)).length === 0)
     errorMessage = describeError(mutation.error);
 
@@ -81,6 +86,7 @@ export function useProfileForm(member: OwnMember | null) {
     memberId: member?.id ?? '',
     photoUrl: (photo === undefined ? member?.photoUrl : photo?.uri) ?? null,
     setPhoto,
+    clearDraft,
     hasChanges: isDirty || photo !== undefined,
     isSaving: mutation.isPending,
     isSaved: mutation.isSuccess,

@@ -1,4 +1,4 @@
-import { router, usePathname, useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import Pin from 'lucide-react-native/icons/pin';
 import Settings from 'lucide-react-native/icons/settings';
@@ -10,6 +10,7 @@ import { Icon } from '../../ui/icon';
 import { FixedBar, Text } from '../../ui/text';
 import { createStyles, layoutStyles, paperShadow, radius, space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useOpenTab } from '../../ui/use-open-tab';
 import { useMailboxBadges } from '../letters/mailbox-badges';
 
 const destinations = [
@@ -49,8 +50,7 @@ const useStyles = createStyles((colors) => ({
 
 function useDestinations() {
   const pathname = usePathname().replace(/^\/(letters|notes|search|drafts)/, '/mailbox');
-  // From a screen above the tabs, `navigate` would push a second copy of them.
-  const openTab = useSegments().includes('(tabs)') ? router.navigate : router.dismissTo;
+  const openTab = useOpenTab();
   const { totalCount, requestCount } = useMailboxBadges();
   return destinations.map((destination) => {
     const isCurrent = pathname.startsWith(destination.href);

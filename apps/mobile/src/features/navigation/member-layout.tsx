@@ -5,10 +5,10 @@ import { useTimeZoneSync } from '../accounts/time-zone';
 import { useDraftSync } from '../drafts/use-draft-sync';
 import { useMailboxPolling } from '../letters/mailbox-badges';
 import { MailboxSidePane } from '../mailbox/mailbox-screen';
+import { useHiddenContentRemoval } from '../offline/use-hidden-content-removal';
 import { usePurchaseSync } from '../premium/use-purchase-sync';
 import { usePushNotifications } from '../push/use-push-notifications';
 import { SafetySheetHost } from '../safety/safety-sheet-host';
-import { useHiddenContentRemoval } from '../safety/use-hidden-content-removal';
 import { Sidebar } from './main-navigation';
 
 const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' } });

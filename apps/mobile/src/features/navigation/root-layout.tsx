@@ -2,6 +2,7 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AccountStorageContext, type AccountStorage } from '../../api/account-storage';
 import { watchConnectivity } from '../../api/connectivity';
@@ -9,7 +10,7 @@ import { useApiQuery } from '../../api/queries';
 import { useRefetchAt } from '../../api/use-refetch-at';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
-import { useColors } from '../../ui/theme';
+import { layoutStyles, space, useColors } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 import { UiProvider } from '../../ui/ui-provider';
 import { useAppFonts } from '../../ui/use-app-fonts';
@@ -34,7 +35,13 @@ function AccountProvider({
   useStoredMe(storage, me);
   useRefetchAt(query, me?.member?.quota.resetsAt);
 
-  if (storage && !me) return <QueryPlaceholder query={query} />;
+  if (storage && !me) {
+    return (
+      <ScrollView contentContainerStyle={[layoutStyles.content, { paddingVertical: space.xl }]}>
+        <QueryPlaceholder query={query} />
+      </ScrollView>
+    );
+  }
   return (
     <AccountStorageContext value={storage}>
       <StageContext value={getStage(me)}>

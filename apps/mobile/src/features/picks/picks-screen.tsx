@@ -49,7 +49,7 @@ export function PicksScreen() {
       <List
         items={picks?.items ?? []}
         renderItem={(pick) => <PickCard pick={pick} />}
-        estimatedItemSize={230}
+        estimatedItemSize={160}
         onRefresh={query.refetch}
         emptyState={
           picks ? (

@@ -8,7 +8,8 @@ import {
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
+import { space, useIsWideLayout } from '../../ui/theme';
+import { scaleSize } from '../styles/artwork';
 import { Envelope } from '../styles/envelope';
 import { getInkStyle } from '../styles/stationery';
 import { StationeryThumbnail } from '../styles/style-previews';
@@ -54,31 +55,36 @@ const styleSamples: StyleSample[] = [
 
 const sheetWidth = 128;
 const envelopeWidth = 100;
+const pictureSize = { width: 142, height: 176 };
+/** Fits the whole row in the content column, because a mouse cannot swipe. */
+const wideLayoutScale = 0.7;
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -space.lg },
   samples: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  picture: { width: 142, height: 176 },
+  picture: { ...pictureSize, transformOrigin: 'top left' },
   sheet: { width: sheetWidth, transform: [{ rotate: '-2deg' }] },
   sampleText: { position: 'absolute', top: 44, left: 16, right: 16, fontSize: 9, lineHeight: 14 },
   envelope: { position: 'absolute', right: 0, bottom: space.sm, transform: [{ rotate: '4deg' }] },
 });
 
-function SampleView({ stationeryId, envelopeId, text }: StyleSample) {
+function SampleView({ stationeryId, envelopeId, text, scale }: StyleSample & { scale: number }) {
   const stationeryName = getCatalogueName(stationeryStyles, stationeryId);
   const envelopeName = getCatalogueName(envelopeStyles, envelopeId);
   return (
     <View accessible role="img" aria-label={`${stationeryName} paper, ${envelopeName} envelope`}>
-      <View style={styles.picture}>
-        <View style={styles.sheet}>
-          <StationeryThumbnail stationeryId={stationeryId} width={sheetWidth}>
-            <Text allowFontScaling={false} style={[getInkStyle(stationeryId), styles.sampleText]}>
-              {text}
-            </Text>
-          </StationeryThumbnail>
-        </View>
-        <View style={styles.envelope}>
-          <Envelope envelopeId={envelopeId} width={envelopeWidth} />
+      <View style={scaleSize(pictureSize, pictureSize.width * scale)}>
+        <View style={[styles.picture, { transform: [{ scale }] }]}>
+          <View style={styles.sheet}>
+            <StationeryThumbnail stationeryId={stationeryId} width={sheetWidth}>
+              <Text allowFontScaling={false} style={[getInkStyle(stationeryId), styles.sampleText]}>
+                {text}
+              </Text>
+            </StationeryThumbnail>
+          </View>
+          <View style={styles.envelope}>
+            <Envelope envelopeId={envelopeId} width={envelopeWidth} />
+          </View>
         </View>
       </View>
       <Text variant="postmark" color="pencil" isCentered>
@@ -90,6 +96,7 @@ function SampleView({ stationeryId, envelopeId, text }: StyleSample) {
 
 /** Every premium paper and envelope, in a row that scrolls. */
 export const StyleShowcase = memo(function StyleShowcase() {
+  const scale = useIsWideLayout() ? wideLayoutScale : 1;
   return (
     <ScrollView
       horizontal
@@ -100,7 +107,7 @@ export const StyleShowcase = memo(function StyleShowcase() {
       contentContainerStyle={styles.samples}
     >
       {styleSamples.map((sample) => (
-        <SampleView key={sample.stationeryId} {...sample} />
+        <SampleView key={sample.stationeryId} {...sample} scale={scale} />
       ))}
     </ScrollView>
   );

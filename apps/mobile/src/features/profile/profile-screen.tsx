@@ -7,7 +7,7 @@ import { formatDay } from '../../ui/dates';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { QueryPlaceholder } from '../../ui/query-placeholder';
-import { goBack, Screen, ScreenFooter, ScreenHeader } from '../../ui/screen';
+import { goBack, Screen, ScreenBody, ScreenFooter, ScreenHeader } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { useOwnMember } from '../accounts/use-own-member';
@@ -73,7 +73,9 @@ export function ProfileScreen() {
           </ScreenFooter>
         </>
       ) : (
-        <QueryPlaceholder query={profileQuery} />
+        <ScreenBody>
+          <QueryPlaceholder query={profileQuery} />
+        </ScreenBody>
       )}
     </Screen>
   );

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { invalidateEndpoints, useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form';
+import { FormSheet } from '../../ui/form-sheet';
 import { ErrorNotice } from '../../ui/notice';
 import { showToast } from '../../ui/toast';
-import { FormSheet } from './form-sheet';
 
 export function AppealSheet({ noticeId, onClose }: { noticeId: string; onClose: () => void }) {
   const queryClient = useQueryClient();

@@ -38,7 +38,7 @@ function BlockCard({ block, onUnblock }: { block: Block; onUnblock: (block: Bloc
             openSafetySheet({
               member: block,
               target: { type: 'user', id: block.id },
-              isAlreadyBlocked: true,
+              canBlock: false,
             })
           }
         />

@@ -6,6 +6,7 @@ import { formatDate } from '../../ui/dates';
 import { EmptyState } from '../../ui/empty-state';
 import { Card } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
+import { MemberText } from '../../ui/member-text';
 import { Notice } from '../../ui/notice';
 import { Screen, ScreenHeader } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
@@ -27,6 +28,9 @@ function NoticeCard({ notice, onAppeal }: { notice: MemberNotice; onAppeal: () =
         {formatDate(notice.createdAt)}
       </Text>
       <Heading>{title}</Heading>
+      {notice.postText !== null && (
+        <MemberText text={`“${notice.postText.trim()}”`} numberOfLines={4} />
+      )}
       <Text>{effect}</Text>
       <Text color="pencil">{describeNoticeReason(notice)}</Text>
       {notice.appealState === 'available' ? (

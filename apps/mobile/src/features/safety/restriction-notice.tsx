@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { FixedBar } from '../../ui/text';
 import { layoutStyles, space } from '../../ui/theme';
 import { wordingByNoticeKind } from './notice-wording';
 import { useDismissedNotices, useNotices } from './use-notices';
@@ -32,18 +33,20 @@ export function RestrictionNotice() {
 
   return (
     <View style={[layoutStyles.content, styles.container]}>
-      <Notice tone="warning" message={`${wordingByNoticeKind[notice.kind].title}.`}>
-        <Row gap="sm" isWrapping style={styles.actions}>
-          <Button
-            label={notice.appealState === 'available' ? 'Read more or appeal' : 'Read more'}
-            variant="quiet"
-            onPress={() => router.push('/settings/notices')}
-          />
-          {!isAccountRestriction(notice) && (
-            <Button label="Dismiss" variant="quiet" onPress={() => dismissNotice(notice.id)} />
-          )}
-        </Row>
-      </Notice>
+      <FixedBar>
+        <Notice tone="warning" message={`${wordingByNoticeKind[notice.kind].title}.`}>
+          <Row gap="sm" isWrapping style={styles.actions}>
+            <Button
+              label={notice.appealState === 'available' ? 'Read more or appeal' : 'Read more'}
+              variant="quiet"
+              onPress={() => router.push('/settings/notices')}
+            />
+            {!isAccountRestriction(notice) && (
+              <Button label="Dismiss" variant="quiet" onPress={() => dismissNotice(notice.id)} />
+            )}
+          </Row>
+        </Notice>
+      </FixedBar>
     </View>
   );
 }

@@ -5,21 +5,21 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { FormSheet } from '../../ui/form-sheet';
 import { ListRow } from '../../ui/list-row';
 import { showToast } from '../../ui/toast';
 import { BlockForm } from './block-form';
-import { FormSheet } from './form-sheet';
 import { removeMemberFromCache } from './remove-member-from-cache';
 import { ReportForm, useReportForm, type ReportTarget } from './report-form';
 
 interface SafetySheetProps {
-  /** The author of `target`. */
-  member: Pick<MemberSummary, 'id' | 'displayName'>;
+  /** The author of `target`, if the viewer may know them. */
+  member?: Pick<MemberSummary, 'id' | 'displayName'>;
   target: ReportTarget;
   /** Opens at the report form, with this reason chosen. */
   initialReason?: ReportReason;
-  /** Offers the report form alone. */
-  isAlreadyBlocked?: boolean;
+  /** False offers the report form alone. */
+  canBlock?: boolean;
   /** For a screen that has nothing left to show after a block. */
   onBlocked?: () => void;
   onClose: () => void;
@@ -32,22 +32,23 @@ export function SafetySheet({
   member,
   target,
   initialReason,
-  isAlreadyBlocked = false,
+  canBlock = true,
   onBlocked,
   onClose,
 }: SafetySheetProps) {
   const queryClient = useQueryClient();
-  const [step, setStep] = useState<Step>(initialReason || isAlreadyBlocked ? 'report' : 'menu');
+  const [step, setStep] = useState<Step>(initialReason || !canBlock ? 'report' : 'menu');
   const form = useReportForm(target, initialReason);
   const note = useWatch({ control: form.control, name: 'note' });
+  const name = member?.displayName ?? 'this member';
   const titlesByStep = {
     menu: 'Report or block',
-    report: target.type === 'user' ? `Report ${member.displayName}` : `Report this ${target.type}`,
-    block: `Block ${member.displayName}`,
+    report: target.type === 'user' ? `Report ${name}` : `Report this ${target.type}`,
+    block: `Block ${name}`,
   };
 
   async function finishBlock(toastMessage: string) {
-    await removeMemberFromCache(queryClient, member.id);
+    if (member) await removeMemberFromCache(queryClient, member.id);
     showToast(toastMessage);
     onClose();
     onBlocked?.();
@@ -80,16 +81,16 @@ export function SafetySheet({
       {step === 'report' && (
         <ReportForm
           form={form}
-          canBlock={!isAlreadyBlocked}
+          canBlock={canBlock}
           onReported={({ isBlocked }) =>
             isBlocked ? finishBlock('Reported and blocked. Thank you.') : finishReport()
           }
         />
       )}
-      {step === 'block' && (
+      {step === 'block' && member && (
         <BlockForm
           memberId={member.id}
-          onBlocked={() => finishBlock('Blocked. You can undo this in Settings.')}
+          onBlocked={() => finishBlock('Blocked. You can unblock them in Settings.')}
           onCancel={onClose}
         />
       )}

@@ -1,52 +1,18 @@
-import { countCharacters, type SearchResult } from '@penpal/contract';
+import { countCharacters } from '@penpal/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useApiPages } from '../../api/queries';
 import { Button } from '../../ui/button';
-import { formatDate } from '../../ui/dates';
 import { EmptyState } from '../../ui/empty-state';
-import { Card, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/list';
 import { Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { FixedBar } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { layoutStyles, space, useColors } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-
-function SearchResultCard({ result }: { result: SearchResult }) {
-  const { excerpt, excerptStart, matchStart, matchEnd } = result;
-  const sliceExcerpt = (start: number, end = Infinity) =>
-    excerpt.slice(start - excerptStart, end - excerptStart).replace(/\s+/g, ' ');
-  const params = {
-    id: result.connectionId,
-    cursor: result.threadCursor,
-    letterId: result.id,
-    matchStart,
-    matchEnd,
-  };
-  return (
-    <Touchable role="link" onPress={() => router.push({ pathname: '/letters/[id]', params })}>
-      <Card gap="xs">
-        <Text variant="label">
-          {result.isMine ? 'To' : 'From'} {result.member.displayName}
-        </Text>
-        <Text variant="postmark" color="pencil">
-          {formatDate(result.createdAt)}
-        </Text>
-        <Text variant="prose" numberOfLines={4}>
-          {excerptStart > 0 && '…'}
-          {sliceExcerpt(excerptStart, matchStart)}
-          <Text variant="prose" style={{ backgroundColor: useColors().highlight }}>
-            {sliceExcerpt(matchStart, matchEnd)}
-          </Text>
-          {sliceExcerpt(matchEnd)}
-        </Text>
-      </Card>
-    </Touchable>
-  );
-}
+import { layoutStyles, space } from '../../ui/theme';
+import { SearchResultCard } from './search-result-card';
 
 export function SearchScreen() {
   const { text: searchedText = '' } = useLocalSearchParams<{ text?: string }>();
@@ -67,27 +33,29 @@ export function SearchScreen() {
   return (
     <Screen>
       <ScreenHeader title="Search your letters" backHref="/mailbox" />
-      <Row
-        gap="sm"
-        style={[layoutStyles.content, { alignItems: 'flex-end', paddingBottom: space.xs }]}
-      >
-        <View style={layoutStyles.fill}>
-          <TextField
-            label="Words to find"
-            autoFocus={!hasSearched}
-            returnKeyType="search"
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={submitSearch}
-          />
-        </View>
-        <Button label="Search" onPress={submitSearch} />
-      </Row>
+      <FixedBar>
+        <Row
+          gap="sm"
+          style={[layoutStyles.content, { alignItems: 'flex-end', paddingBottom: space.xs }]}
+        >
+          <View style={layoutStyles.fill}>
+            <TextField
+              label="Words to find"
+              autoFocus={!hasSearched}
+              returnKeyType="search"
+              value={text}
+              onChangeText={setText}
+              onSubmitEditing={submitSearch}
+            />
+          </View>
+          <Button label="Search" onPress={submitSearch} />
+        </Row>
+      </FixedBar>
       {hasSearched ? (
         <PagedList
           key={searchedText}
           query={query}
-          estimatedItemSize={170}
+          estimatedItemSize={130}
           emptyState={
             <EmptyState
               glyph={Search}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -77,6 +78,11 @@ export function SettingsScreen() {
             label="Blocked members"
             glyph={Ban}
             onPress={() => router.push('/settings/blocked')}
+          />
+          <ListRow
+            label="Report a hidden letter"
+            glyph={Flag}
+            onPress={() => router.push('/settings/hidden-letters')}
           />
           {notices.length > 0 && (
             <ListRow

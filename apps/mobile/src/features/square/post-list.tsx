@@ -24,7 +24,7 @@ export function PostList({ isOnProfile, onAuthorBlocked, ...listProps }: PostLis
     <>
       <PagedList
         {...listProps}
-        estimatedItemSize={290}
+        estimatedItemSize={200}
         renderItem={(post) => (
           <PostCard
             post={post}

@@ -10,7 +10,7 @@ import { Button, IconButton } from '../../ui/button';
 import { getInterestName } from '../../ui/catalogue-names';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScreenHeader } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { FixedBar, Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { RestrictionNotice } from '../safety/restriction-notice';
 import { InterestFilter } from './interest-filter';
@@ -72,7 +72,9 @@ function SquareFeed() {
         <NewPostButton />
       </ScreenHeader>
       <RestrictionNotice />
-      <InterestFilter selectedId={interest} onChange={changeInterest} />
+      <FixedBar>
+        <InterestFilter selectedId={interest} onChange={changeInterest} />
+      </FixedBar>
       <Noticeboard>
         <PostList
           // A new key starts the list at its top.

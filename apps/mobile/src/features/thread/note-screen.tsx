@@ -1,4 +1,4 @@
-import { limits } from '@penpal/contract';
+import { isRefusal, limits } from '@penpal/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { describeError } from '../../api/error-messages';
@@ -9,18 +9,25 @@ import { goBack, Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { showToast } from '../../ui/toast';
 import { useDeviceDraft } from '../drafts/device-draft';
+import { mergeNote, type NoteDraft } from './merge-note';
 
 export function NoteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const queryClient = useQueryClient();
   const query = useApiQuery('getNote', { id });
-  const editor = useDeviceDraft<string>(`note/${id}`);
-  const text = editor.isLoaded ? (editor.draft ?? query.data?.text) : undefined;
+  const editor = useDeviceDraft<NoteDraft>(`note-edit/${id}`);
+  const unchangedDraft = query.data && { text: query.data.text, baseText: query.data.text };
+  const draft = editor.isLoaded ? (editor.draft ?? unchangedDraft) : undefined;
   const saveNote = useApiMutation('saveNote', {
     async onSuccess(note) {
       updateCachedResponses(queryClient, 'getNote', { id }, () => note);
       await editor.clearDraft();
       showToast('Your note is saved.');
+    },
+    async onError(error) {
+      if (!isRefusal(error, 'note_changed') || !draft) return;
+      const { data: serverNote } = await query.refetch();
+      if (serverNote) editor.setDraft(mergeNote(draft, serverNote.text));
     },
   });
   const closeScreen = () => goBack(`/letters/${id}`);
@@ -32,16 +39,16 @@ export function NoteScreen() {
         subtitle={editor.draft === null ? undefined : 'Not saved yet'}
         backHref={`/letters/${id}`}
       >
-        {text !== undefined && (
+        {draft && (
           <Button
             label="Save"
             isBusy={saveNote.isPending}
-            onPress={() => saveNote.mutate({ id, text }, { onSuccess: closeScreen })}
+            onPress={() => saveNote.mutate({ id, ...draft }, { onSuccess: closeScreen })}
           />
         )}
       </ScreenHeader>
       <ScreenBody>
-        {text === undefined ? (
+        {!draft ? (
           <QueryPlaceholder query={query} />
         ) : (
           <TextField
@@ -51,8 +58,8 @@ export function NoteScreen() {
             style={{ minHeight: 260 }}
             readOnly={saveNote.isPending}
             lengthRange={limits.privateNote}
-            value={text}
-            onChangeText={editor.setDraft}
+            value={draft.text}
+            onChangeText={(text) => editor.setDraft({ ...draft, text })}
             error={saveNote.error ? describeError(saveNote.error) : undefined}
           />
         )}

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
 import { describeRefusal } from '../../api/error-messages';
 import { Button } from '../../ui/button';
-import { ScreenFooter } from '../../ui/screen';
+import { goBack, ScreenFooter } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { DraftLine } from '../drafts/draft-line';
 import { RequestActions } from '../letters/request-actions';
 
 function describeState({
@@ -36,7 +37,13 @@ export function ThreadFooter({ connection }: { connection: Connection }) {
             describeRefusal('request_wait', { retryAt: waitUntil })}
         </Text>
       )}
-      {connection.state === 'pending' && <RequestActions connection={connection} />}
+      {connection.state === 'pending' && (
+        <RequestActions
+          connection={connection}
+          onDeclined={() => goBack('/mailbox?segment=requests')}
+        />
+      )}
+      <DraftLine recipientId={member.id} />
       {connection.actions.includes('reply') && (
         <Button
           label="Reply"

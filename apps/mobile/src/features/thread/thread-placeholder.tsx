@@ -1,34 +1,24 @@
-import { isRefusal, type MemberSummary } from '@penpal/contract';
+import { isRefusal } from '@penpal/contract';
+import { router } from 'expo-router';
 import { Button } from '../../ui/button';
 import { QueryPlaceholder, type QueryState } from '../../ui/query-placeholder';
-import { Screen, ScreenHeader } from '../../ui/screen';
-import { openSafetySheet } from '../safety/safety-sheet-host';
+import { Screen, ScreenBody, ScreenHeader } from '../../ui/screen';
 
-/** Stands in for a thread that is loading or gone. A member who blocks the viewer stays reportable. */
-export function ThreadPlaceholder({
-  query,
-  lastSeenMember,
-}: {
-  query: QueryState;
-  lastSeenMember?: MemberSummary;
-}) {
+/** Stands in for a thread that is loading or gone. */
+export function ThreadPlaceholder({ query }: { query: QueryState }) {
   return (
     <Screen>
-      <ScreenHeader title="Letters" backHref="/mailbox">
-        {lastSeenMember && isRefusal(query.error, 'not_found') && (
+      <ScreenHeader title="Letters" backHref="/mailbox" />
+      <ScreenBody>
+        <QueryPlaceholder query={query} />
+        {isRefusal(query.error, 'not_found') && (
           <Button
-            label="Report or block"
+            label="Report a hidden letter"
             variant="quiet"
-            onPress={() =>
-              openSafetySheet({
-                member: lastSeenMember,
-                target: { type: 'user', id: lastSeenMember.id },
-              })
-            }
+            onPress={() => router.push('/settings/hidden-letters')}
           />
         )}
-      </ScreenHeader>
-      <QueryPlaceholder query={query} />
+      </ScreenBody>
     </Screen>
   );
 }

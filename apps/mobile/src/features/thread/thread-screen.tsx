@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useApiPages } from '../../api/queries';
 import { Button } from '../../ui/button';
@@ -42,9 +42,7 @@ export function ThreadScreen() {
   }
 
   const connection = query.data?.pages[0]?.connection;
-  const [lastSeenMember, setLastSeenMember] = useState(connection?.member);
-  if (connection && connection.member !== lastSeenMember) setLastSeenMember(connection.member);
-  if (!connection) return <ThreadPlaceholder query={query} lastSeenMember={lastSeenMember} />;
+  if (!connection) return <ThreadPlaceholder query={query} />;
 
   const { member } = connection;
   const passage = { start: Number(matchStart), end: Number(matchEnd), onLayout: scrollToPassage };
@@ -58,9 +56,11 @@ export function ThreadScreen() {
         <ThreadMenu connection={connection} />
       </ScreenHeader>
       <PagedList
+        // A new key starts the list at its top, where the letter that was just sent is.
+        key={query.data?.pages[0]?.items.find((letter) => letter.isMine)?.id}
         ref={listRef}
         query={query}
-        estimatedItemSize={700}
+        estimatedItemSize={280}
         extraData={member}
         header={
           <>

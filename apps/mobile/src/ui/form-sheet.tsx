@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ConfirmSheet } from '../../ui/confirm-sheet';
-import { Sheet } from '../../ui/sheet';
-import type { SheetProps } from '../../ui/sheet-header';
+import { ConfirmSheet } from './confirm-sheet';
+import { Sheet } from './sheet';
+import type { SheetProps } from './sheet-header';
 
 /**
  * A Sheet that asks before closing while `hasText`. The question unmounts `children`, so the

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 const wcagTags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function listViolations(page: Page) {
+export async function listViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(wcagTags)

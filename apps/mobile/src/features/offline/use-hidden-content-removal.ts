@@ -2,7 +2,8 @@ import { maxVisibilityCheckIds } from '@penpal/contract';
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { callApi } from '../../api/call-api';
 import { listCachedPages, listCachedResponses } from '../../api/queries';
-import { filterCachedLists } from './filter-cached-lists';
+import { cacheConnection } from '../letters/letter-cache';
+import { filterCachedLists } from '../safety/filter-cached-lists';
 
 const checkIntervalMs = 5 * 60 * 1000;
 
@@ -10,17 +11,28 @@ function listDistinctIds(resources: { id: string }[]): string[] {
   return [...new Set(resources.map(({ id }) => id))].slice(0, maxVisibilityCheckIds);
 }
 
+/** A pen pal who has left keeps their thread, but not their name, country or photo. */
+async function refetchConnection(queryClient: QueryClient, id: string): Promise<void> {
+  const { connection } = await callApi('readThread', { id });
+  cacheConnection(queryClient, connection);
+}
+
 async function removeHiddenContent(queryClient: QueryClient): Promise<null> {
+  const connections = [
+    ...listCachedPages(queryClient, 'readThread').map((page) => page.connection),
+    ...listCachedPages(queryClient, 'listMailbox').flatMap((page) => page.items),
+  ];
+  const connectionsWithProfile = connections.filter(({ actions }) =>
+    actions.includes('view_profile'),
+  );
+  const connectionIds = listDistinctIds(connections);
   const memberIds = listDistinctIds([
+    ...connectionsWithProfile.map((connection) => connection.member),
     ...listCachedResponses(queryClient, 'getMember'),
     ...listCachedResponses(queryClient, 'listPicks').flatMap((picks) => picks.items),
     ...listCachedPages(queryClient, 'listPosts').flatMap((page) =>
       page.items.map((post) => post.author),
     ),
-  ]);
-  const connectionIds = listDistinctIds([
-    ...listCachedPages(queryClient, 'readThread').map((page) => page.connection),
-    ...listCachedPages(queryClient, 'listMailbox').flatMap((page) => page.items),
   ]);
   if (memberIds.length + connectionIds.length === 0) return null;
 
@@ -31,6 +43,10 @@ async function removeHiddenContent(queryClient: QueryClient): Promise<null> {
   void queryClient.resetQueries({
     predicate: ({ queryKey }) => ids.some((id) => JSON.stringify(queryKey).includes(id)),
   });
+  const changedConnections = connectionsWithProfile.filter(
+    ({ id, member }) => ids.includes(member.id) && !ids.includes(id),
+  );
+  for (const id of listDistinctIds(changedConnections)) await refetchConnection(queryClient, id);
   return null;
 }
 

@@ -1,0 +1,1 @@
+export { HiddenLettersScreen as default } from '../../../features/safety/hidden-letters-screen';

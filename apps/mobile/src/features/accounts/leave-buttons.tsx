@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Button } from '../../ui/button';
+import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { Row } from '../../ui/layout';
+import { ErrorNotice } from '../../ui/notice';
+import { useLeaveMutation } from './use-leave-account';
+
+/** Sign out and Delete account, for an account without a profile, which cannot open Settings. */
+export function LeaveButtons() {
+  const signOut = useLeaveMutation('signOut');
+  const deletion = useLeaveMutation('deleteAccount');
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  return (
+    <>
+      <ErrorNotice error={signOut.error} />
+      <Row gap="sm" isWrapping style={{ justifyContent: 'center' }}>
+        <Button
+          label="Sign out"
+          variant="quiet"
+          isBusy={signOut.isPending}
+          onPress={() => signOut.mutate({})}
+        />
+        <Button
+          label="Delete account"
+          variant="quiet"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </Row>
+      {isConfirmingDeletion && (
+        <ConfirmSheet
+          title="Delete your account?"
+          message="We delete your email address and anything else you have told us."
+          confirmLabel="Delete my account"
+          cancelLabel="Keep my account"
+          mutation={deletion}
+          onConfirm={() => deletion.mutate({})}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+/** "a", "a and b" or "a, b and c". Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}

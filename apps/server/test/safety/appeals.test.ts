@@ -124,3 +124,14 @@ test('granting an appeal about a photo leaves the post of the same case hidden',
 
   expect(await listNoticeKinds(author)).toEqual(['post_hidden']);
 });
+
+test('an appeal about a suspension alone does not offer Restore', async () => {
+  const { author, caseId } = await createProfileCase(server);
+  await moderator.decideCase(caseId, 'hide');
+  await moderator.decideCase(caseId, 'suspend');
+
+  await appealLatestNotice(author);
+
+  const { actions } = await moderator.call('getCase', { id: caseId });
+  expect(actions).toEqual(['unsuspend', 'reject_appeal']);
+});

@@ -33,6 +33,13 @@ describe('a hidden member', () => {
     );
   });
 
+  test('is not told to accept a request that arrived first', async () => {
+    const { requester, recipient } = await createRequest(server);
+    await restrictMember(server, recipient, 'hidden');
+
+    expect(await getOutcome(sendLetter(recipient, requester))).toBe('account_hidden');
+  });
+
   test('leaves a declined request readable', async () => {
     const { requester, recipient, connectionId } = await createRequest(server);
     await recipient.call('declineRequest', { id: connectionId });

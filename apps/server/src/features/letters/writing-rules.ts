@@ -52,9 +52,9 @@ export function findWritingRefusal(state: WritingState): WritingRefusal | null {
 
   const { openConnection } = state;
   if (openConnection?.state === 'accepted') return null;
-  if (openConnection) return openConnection.isRequester ? 'request_pending' : 'they_wrote_first';
-
+  if (openConnection?.isRequester) return 'request_pending';
   if (state.viewerRestrictions.includes('hidden')) return 'account_hidden';
+  if (openConnection) return 'they_wrote_first';
   if (state.waitUntil) return 'request_wait';
   return state.isTakingRequests ? null : 'not_taking_letters';
 }

@@ -3,9 +3,11 @@ import { sql } from 'kysely';
 import type { CaseRow } from '../safety/cases';
 import { hiddenKindByTargetType } from '../safety/restrictions';
 
-interface DecisionState extends Pick<CaseRow, 'state' | 'targetType'> {
+export interface DecisionState extends Pick<CaseRow, 'state' | 'targetType'> {
   /** The kinds of this case's restrictions that are in force. */
   activeKinds: NoticeKind[];
+  /** Those of `activeKinds` that have an appeal pending. */
+  appealedKinds: NoticeKind[];
   hasPhoto: boolean;
   canReopen: boolean;
 }
@@ -16,6 +18,10 @@ export function selectDecisionState() {
     sql<NoticeKind[]>`array(
       select kind from restrictions where case_id = cases.id and lifted_at is null
     )`.as('activeKinds'),
+    sql<NoticeKind[]>`array(
+      select kind from restrictions
+      where case_id = cases.id and lifted_at is null and appeal_state = 'pending'
+    )`.as('appealedKinds'),
     sql<boolean>`exists (select from photos where member_id = cases.author_id)`.as('hasPhoto'),
     sql<boolean>`not cases.is_evidence_erased and not exists (
       select from cases as other
@@ -23,6 +29,19 @@ export function selectDecisionState() {
         and other.state = 'open'
     )`.as('canReopen'),
   ] as const;
+}
+
+/** What Restore lifts: on an appeal only what was appealed, and otherwise all hidden content. */
+export function listRestorableKinds({
+  state,
+  targetType,
+  activeKinds,
+  appealedKinds,
+}: DecisionState): NoticeKind[] {
+  const kinds = state === 'appealed' ? appealedKinds : activeKinds;
+  return kinds.filter(
+    (kind) => kind === hiddenKindByTargetType[targetType] || kind === 'photo_removed',
+  );
 }
 
 export function listAllowedActions(decisionState: DecisionState): DecisionAction[] {
@@ -33,7 +52,7 @@ export function listAllowedActions(decisionState: DecisionState): DecisionAction
   const isHidden = activeKinds.includes(hiddenKindByTargetType[targetType]);
   const isSuspended = activeKinds.includes('suspended');
   const actions: DecisionAction[] = [];
-  if (isHidden || activeKinds.includes('photo_removed')) actions.push('restore');
+  if (listRestorableKinds(decisionState).length > 0) actions.push('restore');
   if (isSuspended) actions.push('unsuspend');
   if (state === 'appealed') return [...actions, 'reject_appeal'];
 

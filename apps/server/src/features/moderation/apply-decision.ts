@@ -1,15 +1,11 @@
-import type { Decision, NoticeKind, ReportReason } from '@penpal/contract';
+import type { Decision, ReportReason } from '@penpal/contract';
 import type { Database } from '../../db/connection';
 import { removePhoto, storePhoto } from '../members/photos';
 import { updateCase, type CaseRow } from '../safety/cases';
 import { readProfileSnapshot, storeEvidence } from '../safety/evidence';
 import { rejectAppeals } from '../safety/notices';
-import {
-  addRestriction,
-  hiddenKindByTargetType,
-  liftRestrictions,
-  listActiveRestrictions,
-} from '../safety/restrictions';
+import { addRestriction, hiddenKindByTargetType, liftRestrictions } from '../safety/restrictions';
+import { listRestorableKinds, type DecisionState } from './allowed-actions';
 
 /** The removed photo becomes evidence, which is where `restorePhoto` finds it. */
 async function removeAuthorPhoto(
@@ -41,21 +37,10 @@ async function restorePhoto(transaction: Database, caseId: string): Promise<void
   if (photo?.jpeg) await storePhoto(transaction, photo.memberId, photo.jpeg);
 }
 
-/** Restores what is under appeal, or else everything that the case hid or removed. */
-async function restoreContent(transaction: Database, caseRow: CaseRow, now: Date): Promise<void> {
-  const contentKinds: NoticeKind[] = [hiddenKindByTargetType[caseRow.targetType], 'photo_removed'];
-  const appealedKinds = (await listActiveRestrictions(transaction, caseRow.id))
-    .filter(({ kind, appealState }) => appealState === 'pending' && contentKinds.includes(kind))
-    .map(({ kind }) => kind);
-  const kinds = appealedKinds.length > 0 ? appealedKinds : contentKinds;
-  if (kinds.includes('photo_removed')) await restorePhoto(transaction, caseRow.id);
-  await liftRestrictions(transaction, caseRow, kinds, now);
-}
-
 /** Changes the case's restrictions. The caller holds `lockMembers` on the author. */
 export async function applyDecision(
   transaction: Database,
-  caseRow: CaseRow,
+  caseRow: CaseRow & DecisionState,
   { action, reason }: Decision,
   now: Date,
 ): Promise<void> {
@@ -67,8 +52,11 @@ export async function applyDecision(
       return addRestriction(transaction, caseRow, { kind: 'suspended', reason }, now);
     case 'remove_photo':
       return removeAuthorPhoto(transaction, caseRow, reason, now);
-    case 'restore':
-      return restoreContent(transaction, caseRow, now);
+    case 'restore': {
+      const kinds = listRestorableKinds(caseRow);
+      if (kinds.includes('photo_removed')) await restorePhoto(transaction, caseRow.id);
+      return liftRestrictions(transaction, caseRow, kinds, now);
+    }
     case 'unsuspend':
       return liftRestrictions(transaction, caseRow, ['suspended'], now);
     case 'reject_appeal':

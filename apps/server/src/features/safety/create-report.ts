@@ -15,6 +15,7 @@ import { addAutomaticRestrictions } from './restrictions';
 
 type ReportInput = Input<'createReport'>;
 
+const maxCombinedNoteLength = 20 * limits.reportNote.max;
 const underageDismissalLimit = { count: 2, hours: 90 * 24 };
 
 /** One underage report pauses a member's messaging, so repeated false ones lose that power. */
@@ -54,7 +55,8 @@ async function upsertReport(
         reason: sql`case when reports.reason = 'underage' then 'underage' else excluded.reason end`,
         note: sql`case
           when strpos(reports.note, excluded.note) > 0 then reports.note
-          else concat_ws(chr(10), nullif(reports.note, ''), excluded.note)
+          when reports.note = '' then excluded.note
+          else left(reports.note || chr(10) || excluded.note, ${sql.lit(maxCombinedNoteLength)})
         end`,
       }),
     )

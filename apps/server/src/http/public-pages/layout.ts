@@ -27,17 +27,17 @@ ${fontFaceRules.join('\n')}
   }
 }
 body {
-  max-width: 45rem; margin: 0 auto; padding: 0.5rem 1rem 2rem; overflow-wrap: anywhere;
+  max-width: 45rem; margin: 0 auto; padding: 0.5rem 16px 2rem; overflow-wrap: anywhere;
   background: var(--desk); color: var(--ink); font: 1.0625rem/1.62 literata, Georgia, serif;
 }
 main {
-  padding: clamp(1.25rem, 6vw, 3.5rem); border-radius: 3px;
+  padding: clamp(20px, 6vw, 56px); border-radius: 3px;
   background: repeating-linear-gradient(135deg, var(--wax) 0 14px, transparent 0 24px,
     var(--airmail) 0 38px, transparent 0 48px) top / 100% 6px no-repeat var(--paper);
   box-shadow: 0 1px 2px rgba(46, 35, 16, 0.14), 0 5px 14px rgba(46, 35, 16, 0.08);
 }
 h1, h2, header a { font-family: fraunces, Georgia, serif; font-weight: 600; line-height: 1.25; }
-h1 { margin: 0.5rem 0 1rem; font-size: clamp(1.75rem, 7vw, 2.375rem); }
+h1 { margin: 0.5rem 0 1rem; font-size: clamp(1.3rem, 8.5vw, 2.375rem); }
 h2 { margin: 2rem 0 0.5rem; font-size: 1.25rem; }
 p, ul, ol { margin: 0.75rem 0; }
 ul, ol { padding-left: 1.25rem; }

@@ -56,7 +56,7 @@ for (const viewport of [{ width: 390, height: 844 }, laptopViewport]) {
   });
 }
 
-test('a letter whose sender has blocked the reader is reported from Settings', async ({
+test('a letter whose sender has blocked the reader is reported, and its sender blocked, from Settings', async ({
   openApp,
   server,
 }) => {
@@ -67,9 +67,10 @@ test('a letter whose sender has blocked the reader is reported from Settings', a
   await pressButton(page, 'Report a hidden letter');
   await pressButton(page, /^Report this letter/);
   await page.getByRole('radio', { name: /^Harassment/ }).click();
-  await pressButton(page, 'Report');
+  await pressButton(page, 'Report and block');
 
-  await expect(page.getByText('A moderator will look at your report.')).toBeVisible();
+  await expect(page.getByText('Reported and blocked.')).toBeVisible();
+  expect((await ada.call('listBlocks')).items).toMatchObject([{ id: ben.id }]);
 });
 
 const triggersByName = {

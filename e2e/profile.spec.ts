@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { createMember, expect, test } from './support/fixtures';
+import { waitForCachedText } from './support/device-storage';
+import { createMember, expect, profileFactory, test } from './support/fixtures';
 import { choosePhoto, pressButton } from './support/steps';
 
 test('a photo is cropped and saved with the profile', async ({ openApp, server }) => {
@@ -84,4 +85,22 @@ test('an edit that was left without saving does not come back', async ({ openApp
   await pressButton(page, 'Edit profile');
 
   await expect(page.getByLabel('About you')).toHaveValue('I walk.');
+});
+
+test('a restored edit leaves a field that another device has changed', async ({
+  openApp,
+  server,
+}) => {
+  const member = await createMember(server);
+  const page = await openApp(member, '/settings/profile');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ada');
+  await page.goto('/healthz');
+  await member.call('saveProfile', profileFactory.build({ bio: 'Written on the laptop.' }));
+  await page.goto('/settings');
+  await waitForCachedText(page, 'Written on the laptop.');
+
+  await pressButton(page, 'Edit profile');
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Ada');
+  await expect(page.getByLabel('About you')).toHaveValue('Written on the laptop.');
 });

@@ -99,16 +99,26 @@ test.describe('replying', { tag: '@desk' }, () => {
     await expect.poll(() => ada.call('getNote', { id })).toEqual({ text: expectedText });
   });
 
-  test('a draft opens while its recipient cannot be loaded', async ({ openApp, server }) => {
+  test('a letter is written and sent while its recipient cannot be loaded', async ({
+    openApp,
+    server,
+  }) => {
     const { ada, ben } = await createAdaAndBen(server);
     const page = await openApp(ada, '/healthz');
-    await page.route('**/api/v1/members/*', (route) =>
-      route.fulfill({ status: 503, json: { code: 'overloaded' } }),
-    );
+    let attemptCount = 0;
+    await page.route('**/api/v1/members/*', (route) => {
+      attemptCount++;
+      return route.fulfill({ status: 503, json: { code: 'overloaded' } });
+    });
 
     await page.goto(`/write/${ben.id}`);
 
-    await expect(getLetterInput(page)).toBeEditable();
+    await getLetterInput(page).fill(letterText);
+    await pressButton(page, 'Send');
+
+    // Three attempts on opening, and three more after the send.
+    await expect.poll(() => attemptCount).toBe(6);
+    await expect(page.getByText('Sealed and sent')).toBeVisible();
   });
 
   test('a thread that was never opened on this device is readable offline', async ({

@@ -5,7 +5,7 @@ import { cacheStorage } from './cache-storage';
 import { trimCache } from './trim-cache';
 
 /** Increase it when a response changes shape, so that older caches are discarded. */
-const cacheFormatVersion = 1;
+const cacheFormatVersion = 2;
 
 /** Restores an account's cache into `queryClient`, and saves each change from then on. */
 export function persistCache(queryClient: QueryClient, accountId: string) {

@@ -6,10 +6,11 @@ import { ErrorNotice } from '../../ui/notice';
 import { useLeaveMutation } from './use-leave-account';
 
 /** Sign out and Delete account, for an account without a profile, which cannot open Settings. */
-export function LeaveButtons() {
+export function LeaveButtons({ hasUnsavedProfile = false }: { hasUnsavedProfile?: boolean }) {
   const signOut = useLeaveMutation('signOut');
   const deletion = useLeaveMutation('deleteAccount');
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'sign-out' | 'delete' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
 
   return (
     <>
@@ -19,15 +20,21 @@ export function LeaveButtons() {
           label="Sign out"
           variant="quiet"
           isBusy={signOut.isPending}
-          onPress={() => signOut.mutate({})}
+          onPress={() => (hasUnsavedProfile ? setOpenSheet('sign-out') : signOut.mutate({}))}
         />
-        <Button
-          label="Delete account"
-          variant="quiet"
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
+        <Button label="Delete account" variant="quiet" onPress={() => setOpenSheet('delete')} />
       </Row>
-      {isConfirmingDeletion && (
+      {openSheet === 'sign-out' && (
+        <ConfirmSheet
+          title="Sign out?"
+          message="What you have filled in will be lost."
+          confirmLabel="Sign out"
+          mutation={signOut}
+          onConfirm={() => signOut.mutate({})}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'delete' && (
         <ConfirmSheet
           title="Delete your account?"
           message="We delete your email address and anything else you have told us."
@@ -35,7 +42,7 @@ export function LeaveButtons() {
           cancelLabel="Keep my account"
           mutation={deletion}
           onConfirm={() => deletion.mutate({})}
-          onClose={() => setIsConfirmingDeletion(false)}
+          onClose={closeSheet}
         />
       )}
     </>

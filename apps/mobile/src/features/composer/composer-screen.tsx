@@ -28,7 +28,8 @@ export function ComposerScreen() {
   const areDraftsLoaded = useStore(useDraftStore().state, (state) => state.isLoaded);
   const { recipient, query } = useRecipient(memberId, connectionId);
   const isNotFound = isRefusal(query.error, 'not_found');
-  const isRecipientExpected = useIsOnline() && !recipient && !query.error;
+  // Only the first attempt is awaited: a later refetch must not take the editor away.
+  const isRecipientExpected = useIsOnline() && !recipient && !query.isFetched;
 
   if (!areDraftsLoaded || isRecipientExpected) {
     return (

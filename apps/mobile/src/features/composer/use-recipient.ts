@@ -20,7 +20,7 @@ export interface Recipient extends Pick<
 export function useRecipient(
   memberId: string,
   connectionId: string | undefined,
-): { query: QueryState; recipient?: Recipient } {
+): { query: QueryState & { isFetched: boolean }; recipient?: Recipient } {
   const threadQuery = useApiPages(
     'readThread',
     { id: connectionId ?? '' },

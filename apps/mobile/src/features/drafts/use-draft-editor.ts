@@ -102,6 +102,7 @@ function createDraftEditor(store: DraftStore, recipientId: string, initialStyle:
   async function clearDraft(): Promise<void> {
     changeDraft({ ...emptyDraftContent, id: randomUUID() });
     await saveDraft();
+    state.setState({ initialStyle });
   }
 
   /** Text that reached the draft while `sentBody` was being sent stays, under a new id. */

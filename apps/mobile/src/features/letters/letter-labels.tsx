@@ -32,7 +32,6 @@ export function LetterLabelList({
       )}
       {letter.cautions.length > 0 && (
         <Row gap="sm" isWrapping>
-          {' '}
           <Icon glyph={ShieldAlert} color="pencil" />
           <Text variant="caption" color="pencil" style={{ flex: 1, minWidth: 150 }}>
             This letter mentions{' '}

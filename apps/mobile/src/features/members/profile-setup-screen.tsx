@@ -46,7 +46,7 @@ export function ProfileSetupScreen() {
       <ScreenBody>
         <ProfileFields form={form} />
         <TermsAgreement form={form} />
-        <LeaveButtons />
+        <LeaveButtons hasUnsavedProfile={form.hasChanges} />
       </ScreenBody>
       <ScreenFooter>
         {form.errorMessage !== undefined && <Notice tone="error" message={form.errorMessage} />}

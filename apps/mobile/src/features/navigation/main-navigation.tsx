@@ -99,25 +99,33 @@ export function TabBar() {
 export function Sidebar() {
   const styles = useStyles();
   return (
-    <View role="navigation" style={styles.sidebar}>
-      <Text variant="heading" style={styles.wordmark}>
-        Pen Pal Letter
-      </Text>
-      <View role="tablist" aria-label="Main">
-        {useDestinations().map(({ href, label, glyph, color, isCurrent, badgeCount, tabProps }) => (
-          <Touchable
-            key={href}
-            {...tabProps}
-            style={[styles.sidebarItem, isCurrent && styles.currentSidebarItem]}
-          >
-            <Icon glyph={glyph} color={color} />
-            <Text variant="label" color={isCurrent ? 'ink' : 'pencil'} style={layoutStyles.fill}>
-              {label}
-            </Text>
-            <Badge count={badgeCount} />
-          </Touchable>
-        ))}
+    <FixedBar>
+      <View role="navigation" style={styles.sidebar}>
+        <Text variant="heading" style={styles.wordmark}>
+          Pen Pal Letter
+        </Text>
+        <View role="tablist" aria-label="Main">
+          {useDestinations().map(
+            ({ href, label, glyph, color, isCurrent, badgeCount, tabProps }) => (
+              <Touchable
+                key={href}
+                {...tabProps}
+                style={[styles.sidebarItem, isCurrent && styles.currentSidebarItem]}
+              >
+                <Icon glyph={glyph} color={color} />
+                <Text
+                  variant="label"
+                  color={isCurrent ? 'ink' : 'pencil'}
+                  style={layoutStyles.fill}
+                >
+                  {label}
+                </Text>
+                <Badge count={badgeCount} />
+              </Touchable>
+            ),
+          )}
+        </View>
       </View>
-    </View>
+    </FixedBar>
   );
 }

@@ -87,7 +87,7 @@ function SampleView({ stationeryId, envelopeId, text, scale }: StyleSample & { s
           </View>
         </View>
       </View>
-      <Text variant="postmark" color="pencil" isCentered>
+      <Text variant="postmark" maxFontSizeMultiplier={1.3} color="pencil" isCentered>
         {stationeryName}
       </Text>
     </View>

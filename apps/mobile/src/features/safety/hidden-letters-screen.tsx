@@ -18,7 +18,7 @@ function HiddenLetterRow({ letter: { id, arrivesAt } }: { letter: HiddenLetter }
         label="Report this letter"
         detail={`Received ${formatDateAndTime(arrivesAt)}`}
         glyph={Flag}
-        onPress={() => openSafetySheet({ target: { type: 'letter', id }, canBlock: false })}
+        onPress={() => openSafetySheet({ target: { type: 'letter', id } })}
       />
     </RowGroup>
   );

@@ -37,7 +37,7 @@ export function SafetySheet({
   onClose,
 }: SafetySheetProps) {
   const queryClient = useQueryClient();
-  const [step, setStep] = useState<Step>(initialReason || !canBlock ? 'report' : 'menu');
+  const [step, setStep] = useState<Step>(initialReason || !member || !canBlock ? 'report' : 'menu');
   const form = useReportForm(target, initialReason);
   const note = useWatch({ control: form.control, name: 'note' });
   const name = member?.displayName ?? 'this member';

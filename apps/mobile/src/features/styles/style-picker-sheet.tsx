@@ -56,7 +56,7 @@ function Picker<Id extends string>(props: PickerProps<Id>) {
   const [contentSize, handleLayout] = useMeasuredSize();
   const contentWidth = contentSize?.width ?? estimatedContentWidth;
   const minColumnWidth = props.minOptionWidth * useWindowDimensions().fontScale + space.md;
-  const columnCount = Math.max(1, Math.floor((contentWidth + space.md) / minColumnWidth));
+  const columnCount = Math.max(2, Math.floor((contentWidth + space.md) / minColumnWidth));
   const optionWidth = Math.floor(
     (contentWidth + space.md) / Math.min(columnCount, props.options.length / 2) - space.md,
   );

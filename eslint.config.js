@@ -42,15 +42,19 @@ export default defineConfig(
     },
   },
   {
-files: ['apps/mobile/src/**'],
-rules: {
-'no-restricted-syntax': ['error', {
-selector: 'JSXElement[openingElement.name.name!=/Text$|^Heading$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
-message: 'A phone draws text only inside a Text.',
-}],
-},
-},
-// Metro loads its configuration as CommonJS.
+    files: ['apps/mobile/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$|^Heading$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A phone draws text only inside a Text.',
+        },
+      ],
+    },
+  },
+  // Metro loads its configuration as CommonJS.
   { files: ['**/*metro*config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },

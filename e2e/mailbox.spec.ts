@@ -69,7 +69,7 @@ test('a letter whose sender has blocked the reader is reported, and its sender b
   await page.getByRole('radio', { name: /^Harassment/ }).click();
   await pressButton(page, 'Report and block');
 
-  await expect(page.getByText('Reported and blocked.')).toBeVisible();
+  await expect(getButton(page, /^Reported\. Add to your report/)).toBeVisible();
   expect((await ada.call('listBlocks')).items).toMatchObject([{ id: ben.id }]);
 });
 

@@ -3,6 +3,7 @@ import { createPost } from '../apps/server/test/support/posts';
 import { chromiumLaunchOptions } from './support/chromium';
 import { readDeviceStorage, waitForCachedText } from './support/device-storage';
 import {
+  collectErrors,
   connectMembers,
   createMember,
   createPenPals,
@@ -101,6 +102,7 @@ test('a reply can be started offline from a cached thread', async ({ openApp, se
 
 test('picks, Square, mailbox and an opened thread show after a browser restart with no network', async ({
   server,
+  browserErrors,
 }, testInfo) => {
   test.slow();
   const ada = await createMember(server, { displayName: 'Ada' });
@@ -110,12 +112,15 @@ test('picks, Square, mailbox and an opened thread show after a browser restart w
   await connectMembers(ada, ben);
   await sendLetter(ben, ada, { body: `${letterText}\n`.repeat(5) + lastSentence });
   await createPost(cora, { text: 'The swifts are back.' });
-  const launchBrowser = (offline) =>
-    chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+  async function launchBrowser(offline) {
+    const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
       ...chromiumLaunchOptions,
       baseURL: server.url,
       offline,
     });
+    collectErrors(context, browserErrors);
+    return context;
+  }
 
   const onlineBrowser = await launchBrowser(false);
   const onlinePage = await onlineBrowser.newPage();

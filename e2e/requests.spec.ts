@@ -1,4 +1,11 @@
-import { createMember, createRequest, expect, sendLetter, test } from './support/fixtures';
+import {
+  createMember,
+  createMembers,
+  createRequest,
+  expect,
+  sendLetter,
+  test,
+} from './support/fixtures';
 import {
   getButton,
   getLetterInput,
@@ -37,6 +44,39 @@ test('declining an open request returns to the other requests', async ({ openApp
   await pressButton(page, 'Decline');
 
   await expect(page.getByRole('link')).toHaveText([/Cy/]);
+});
+
+test('on a laptop, declining does not open the request that was read before', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openRequestFromBen({ openApp, server }, { viewport: laptopViewport });
+  await page.getByRole('link', { name: 'Cy' }).click();
+  await expect(getButton(page, 'Open the letter from Cy')).toBeVisible();
+
+  await getButton(page, 'Decline').last().click();
+
+  await expect(getVisibleText(page, 'Choose a correspondence')).toBeVisible();
+});
+
+test('the next request cannot be answered for a moment after a decline', async ({
+  openApp,
+  server,
+}) => {
+  const { recipient } = await createRequest(server);
+  await sendLetter(await createMember(server), recipient);
+  const page = await openApp(recipient, '/healthz');
+  await page.clock.install();
+  await page.goto('/mailbox?segment=requests');
+  await expect(getButton(page, 'Decline')).toHaveCount(2);
+  await page.clock.pauseAt(Date.now() + 30_000);
+
+  await getButton(page, 'Decline').first().click();
+
+  await expect(getButton(page, 'Decline').last()).toBeDisabled();
+  await page.clock.resume();
+  await expect(getButton(page, 'Decline')).toHaveCount(1);
+  await expect(getButton(page, 'Decline')).toBeEnabled();
 });
 
 test('a declined request is kept under Closed, and does not look unread', async ({
@@ -86,4 +126,29 @@ test('a request that arrived first is accepted from the composer', async ({ open
 
   await expect(getLetterInput(page)).toBeVisible();
   await expect(getButton(page, 'Send')).toBeEnabled();
+});
+
+async function sendCrossingRequest({ openApp, server }) {
+  const [ada, ben] = await createMembers(server, 2);
+  const page = await openApp(ada, `/write/${ben.id}`);
+  await getLetterInput(page).fill(`${letterText}\n`.repeat(40));
+  await getLetterInput(page).press('Control+End');
+  await sendLetter(ben, ada);
+  await pressButton(page, 'Send');
+  return page;
+}
+
+test('a refusal is in view at the end of a long letter', async ({ openApp, server }) => {
+  const page = await sendCrossingRequest({ openApp, server });
+
+  await expect(getButton(page, 'Accept their letter')).toBeInViewport();
+});
+
+test('a refusal goes once its cause has gone', async ({ openApp, server }) => {
+  const page = await sendCrossingRequest({ openApp, server });
+
+  await pressButton(page, 'Accept their letter');
+
+  await expect(getButton(page, 'Send')).toBeEnabled();
+  await expect(page.getByText('They wrote first')).toBeHidden();
 });

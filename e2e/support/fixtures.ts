@@ -10,7 +10,7 @@ export * from '../../apps/server/test/support/members';
 // Chromium logs each refusal and each request made while offline. A 500 is not among them.
 const expectedErrorPattern = /^Failed to load resource: (net::|.*status of (4\d\d|503))/;
 
-function collectErrors(context: BrowserContext, errors: string[]) {
+export function collectErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
   context.on('console', (message) => {
     if (message.type() === 'error' && !expectedErrorPattern.test(message.text()))

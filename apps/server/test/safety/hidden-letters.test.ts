@@ -19,7 +19,7 @@ test("after the sender's block, only the id and time of each received letter are
   await requester.call('blockMember', { memberId: recipient.id });
 
   expect(await listAllItems(recipient, 'listHiddenLetters')).toEqual([
-    { id: letter.id, arrivesAt: letter.arrivesAt },
+    { id: letter.id, arrivesAt: letter.arrivesAt, isReported: false },
   ]);
 });
 

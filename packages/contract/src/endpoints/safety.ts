@@ -40,7 +40,11 @@ const memberNoticeSchema = z.object({
 export type MemberNotice = z.infer<typeof memberNoticeSchema>;
 
 /** A received letter that is no longer shown. It names nobody and holds no text. */
-const hiddenLetterSchema = z.object({ id: z.string(), arrivesAt: timestampSchema });
+const hiddenLetterSchema = z.object({
+  id: z.string(),
+  arrivesAt: timestampSchema,
+  isReported: z.boolean(),
+});
 export type HiddenLetter = z.infer<typeof hiddenLetterSchema>;
 
 export const safetyEndpoints = {

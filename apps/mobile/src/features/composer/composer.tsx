@@ -1,6 +1,6 @@
 import { isRefusal } from '@penpal/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { useIsOnline } from '../../api/connectivity';
 import { describeRefusal } from '../../api/error-messages';
@@ -25,6 +25,7 @@ import { useLapsedStyleReset } from './use-lapsed-style-reset';
 import { useQuotedPost } from './use-quoted-post';
 import type { Recipient } from './use-recipient';
 import { useSendLetter } from './use-send-letter';
+import { WritingRefusalNotice } from './writing-refusal-notice';
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
@@ -60,6 +61,10 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
   const canSend = useIsOnline() && !writingRefusal && draft.otherVersions.length === 0;
   // Someone who cannot write is told before they start, but can always reach text they wrote.
   const isEditorVisible = !writingRefusal || draft.body !== '';
+
+  // An error describes the text and the recipient as they were at Send.
+  const clearSendError = useEffectEvent(() => send.isError && send.reset());
+  useEffect(() => void clearSendError(), [draft.body, writingRefusal]);
 
   function insertAtCursor(text: string) {
     const { body, cursorIndex } = insertText(draft.body, cursorIndexRef.current, text);
@@ -97,6 +102,7 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
           style={layoutStyles.fill}
           contentContainerStyle={[layoutStyles.content, styles.draftColumn]}
         >
+          {!isEditorVisible && <WritingRefusalNotice recipient={recipient} />}
           <RecipientNotices recipient={recipient} />
           {hasResetStyle && <Notice message={describeRefusal('premium_style')} />}
           {isEditorVisible && (
@@ -115,6 +121,7 @@ export function Composer({ recipient, postId }: { recipient: Recipient; postId?:
 
       {isEditorVisible && (
         <ScreenFooter>
+          <WritingRefusalNotice recipient={recipient} />
           <VersionChooser editor={editor} />
           {editor.hasSaveFailed && (
             <Notice

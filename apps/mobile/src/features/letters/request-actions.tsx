@@ -1,5 +1,6 @@
 import { limits, type Connection } from '@penpal/contract';
 import { useState, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { useIsOnline } from '../../api/connectivity';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -7,6 +8,16 @@ import { Row } from '../../ui/layout';
 import { ErrorNotice } from '../../ui/notice';
 import { showToast } from '../../ui/toast';
 import { useConnectionChange } from './use-connection-change';
+
+const cooldownMs = 500;
+const useIsCoolingDown = create(() => false);
+
+/** The next request moves under the finger, where a double tap would answer it too. */
+function finishAnswer(toastMessage: string): void {
+  showToast(toastMessage);
+  useIsCoolingDown.setState(true);
+  setTimeout(() => useIsCoolingDown.setState(false), cooldownMs);
+}
 
 /** Accept and Decline, or Withdraw, as the connection allows. */
 export function RequestActions({
@@ -22,14 +33,18 @@ export function RequestActions({
   const [isConfirmingWithdrawal, setIsConfirmingWithdrawal] = useState(false);
   const closeSheet = () => setIsConfirmingWithdrawal(false);
   const accept = useConnectionChange('acceptRequest', () =>
-    showToast(`You and ${member.displayName} are now pen pals.`),
+    finishAnswer(`You and ${member.displayName} are now pen pals.`),
   );
   // No confirmation: the letter stays readable, and the member who declined may still write.
   const decline = useConnectionChange('declineRequest', () =>
-    showToast('Declined. The letter is kept under Closed.'),
+    finishAnswer(`Declined. The letter from ${member.displayName} is kept under Closed.`),
   );
   const withdraw = useConnectionChange('withdrawRequest', closeSheet);
-  const buttonProps = { isDisabled: !useIsOnline(), style: { flexGrow: 1, flexBasis: 90 } };
+  const isCoolingDown = useIsCoolingDown();
+  const buttonProps = {
+    isDisabled: !useIsOnline() || isCoolingDown,
+    style: { flexGrow: 1, flexBasis: 90 },
+  };
 
   return (
     <>

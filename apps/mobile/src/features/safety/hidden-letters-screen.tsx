@@ -11,11 +11,11 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { openSafetySheet } from './safety-sheet-host';
 
-function HiddenLetterRow({ letter: { id, arrivesAt } }: { letter: HiddenLetter }) {
+function HiddenLetterRow({ letter: { id, arrivesAt, isReported } }: { letter: HiddenLetter }) {
   return (
     <RowGroup>
       <ListRow
-        label="Report this letter"
+        label={isReported ? 'Reported. Add to your report' : 'Report this letter'}
         detail={`Received ${formatDateAndTime(arrivesAt)}`}
         glyph={Flag}
         onPress={() => openSafetySheet({ target: { type: 'letter', id } })}

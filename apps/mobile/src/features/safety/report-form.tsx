@@ -6,9 +6,10 @@ import {
   type ReportReason,
   type ReportTargetType,
 } from '@penpal/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { useApiMutation } from '../../api/queries';
+import { invalidateEndpoints, useApiMutation } from '../../api/queries';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { Field } from '../../ui/field';
@@ -44,8 +45,10 @@ interface ReportFormProps {
 
 export function ReportForm({ form, canBlock, onReported }: ReportFormProps) {
   const reason = useController({ control: form.control, name: 'reason' });
+  const queryClient = useQueryClient();
   const report = useApiMutation('createReport', {
     onSuccess: (_, { alsoBlock = false }) => onReported({ isBlocked: alsoBlock }),
+    onSettled: () => invalidateEndpoints(queryClient, ['listHiddenLetters']),
   });
 
   function submitReport(alsoBlock: boolean) {

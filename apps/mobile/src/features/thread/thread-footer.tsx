@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
 import { describeRefusal } from '../../api/error-messages';
 import { Button } from '../../ui/button';
-import { goBack, ScreenFooter } from '../../ui/screen';
+import { ScreenFooter } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { DraftLine } from '../drafts/draft-line';
 import { RequestActions } from '../letters/request-actions';
@@ -40,7 +40,7 @@ export function ThreadFooter({ connection }: { connection: Connection }) {
       {connection.state === 'pending' && (
         <RequestActions
           connection={connection}
-          onDeclined={() => goBack('/mailbox?segment=requests')}
+          onDeclined={() => router.dismissTo('/mailbox?segment=requests')}
         />
       )}
       <DraftLine recipientId={member.id} />

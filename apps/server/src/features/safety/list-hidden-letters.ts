@@ -5,6 +5,11 @@ import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/p
 import type { Viewer } from '../members/viewer';
 import { selectLettersOfConnection, selectVisibleConnections } from '../members/visibility';
 
+/** Only its recipient can report a letter, so any case on it is theirs. */
+const isReported = sql<boolean>`exists (
+  select from cases where cases.target_id = received.id and cases.target_type = 'letter'
+)`;
+
 /** Without this list, a member could escape a report by blocking the person they wrote to. */
 export async function listHiddenLetters(
   context: Context,
@@ -33,6 +38,7 @@ export async function listHiddenLetters(
     .selectFrom(hiddenConnections.as('hidden'))
     .crossJoinLateral(receivedLetters.as('received'))
     .selectAll('received')
+    .select(isReported.as('isReported'))
     .orderBy('received.createdAt', 'desc')
     .orderBy('received.id', 'desc')
     .limit(pageRowLimit)
@@ -40,6 +46,6 @@ export async function listHiddenLetters(
   return buildPage(
     rows,
     (row) => row.createdAt,
-    ({ id, arrivesAt }) => ({ id, arrivesAt: arrivesAt.toISOString() }),
+    (row) => ({ id: row.id, arrivesAt: row.arrivesAt.toISOString(), isReported: row.isReported }),
   );
 }

@@ -15,7 +15,7 @@ export const wordingByNoticeKind: Record<NoticeKind, { title: string; effect: st
   underage_review: {
     title: 'Your letters are paused',
     effect:
-      "Pen Pal Letter is only for adults, and we are checking your age. Until then you can't write, and nobody can write to you. You can still read the ones you have.",
+      "Pen Pal Letter is only for adults, and we are checking your age. Until then you can't write, and nobody can write to you. You can still read your letters.",
   },
   post_hidden: {
     title: 'One of your posts is hidden',

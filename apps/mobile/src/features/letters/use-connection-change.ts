@@ -16,11 +16,7 @@ export function useConnectionChange<Name extends ConnectionEndpointName>(
   return useApiMutation(name, {
     onSuccess(response) {
       cacheConnection(queryClient, response.connection);
-      // A farewell can move the member's own photo to a new URL.
-      invalidateEndpoints(
-        queryClient,
-        name === 'endCorrespondence' ? ['getMailboxBadges', 'getMe'] : ['getMailboxBadges'],
-      );
+      invalidateEndpoints(queryClient, ['getMailboxBadges']);
       onChanged?.();
     },
     onError(error) {

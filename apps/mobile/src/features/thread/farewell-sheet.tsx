@@ -1,6 +1,8 @@
 import { limits, type Connection, type FarewellNoteId } from '@penpal/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { invalidateEndpoints } from '../../api/queries';
 import { Checkbox } from '../../ui/checkbox';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { useConnectionChange } from '../letters/use-connection-change';
@@ -21,7 +23,12 @@ export function FarewellSheet({
   onClose: () => void;
 }) {
   const [selectedId, setSelectedId] = useState<FarewellNoteId | null>('thank-you');
-  const endCorrespondence = useConnectionChange('endCorrespondence', onClose);
+  const queryClient = useQueryClient();
+  const endCorrespondence = useConnectionChange('endCorrespondence', () => {
+    // A farewell can move the member's own photo to a new URL.
+    invalidateEndpoints(queryClient, ['getMe']);
+    onClose();
+  });
   return (
     <ConfirmSheet
       title="End this correspondence?"

@@ -7,6 +7,7 @@ import { prepareQuery, type QueryParameters } from '../../db/prepare-query';
 import type { Viewer } from '../members/viewer';
 import {
   hasVisibleLetter,
+  isReceivedLetter,
   selectLettersOfConnection,
   selectVisibleConnections,
   selectVisibleLetters,
@@ -49,7 +50,7 @@ function selectFirstUnansweredLetter(db: Database, { viewerId, now }: PageParame
   return (
     letters
       .select('letter.arrivesAt')
-      .where(sql<SqlBool>`not letter.is_mine and letter.body is not null`)
+      .where(isReceivedLetter)
       .where('letter.arrivesAt', '>', lastSendTime)
       // Implied by the line above, but only createdAt has an index.
       .where(

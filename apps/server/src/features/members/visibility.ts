@@ -152,6 +152,9 @@ function listLetterColumns(viewerId: MemberId, now: SqlValue<Date>) {
   ] as const;
 }
 
+/** Whether the query's `letter` is addressed to the viewer and has arrived. */
+export const isReceivedLetter = sql<SqlBool>`not letter.is_mine and letter.body is not null`;
+
 /** The letters of one connection from `selectVisibleConnections`, as `letter`. */
 export function selectLettersOfConnection(
   db: Database,

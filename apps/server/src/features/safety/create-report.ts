@@ -41,7 +41,10 @@ async function assertMayReportUnderage(
   }
 }
 
-/** A reporter has one report in a case. A repeat adds to its note, and replaces a reason other than `underage`. */
+/**
+ * A reporter has one report in a case. A repeat adds to its note, and replaces any reason
+ * other than `underage`.
+ */
 async function upsertReport(
   transaction: Database,
   report: { caseId: string; reporterId: string; reason: ReportReason; note: string },

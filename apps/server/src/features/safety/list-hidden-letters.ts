@@ -1,9 +1,13 @@
 import type { Input } from '@penpal/contract';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { buildPage, decodeCursor, isAfterCursor, pageRowLimit } from '../../db/paging';
 import type { Viewer } from '../members/viewer';
-import { selectLettersOfConnection, selectVisibleConnections } from '../members/visibility';
+import {
+  isReceivedLetter,
+  selectLettersOfConnection,
+  selectVisibleConnections,
+} from '../members/visibility';
 
 /** Only its recipient can report a letter, so any case on it is theirs. */
 const isReported = sql<boolean>`exists (
@@ -29,7 +33,7 @@ export async function listHiddenLetters(
     context.clock.now(),
   )
     .select(['letter.id', 'letter.createdAt', 'letter.arrivesAt'])
-    .where(sql<SqlBool>`not letter.is_mine and letter.body is not null`)
+    .where(isReceivedLetter)
     .where(isAfterCursor('letter.createdAt', 'letter.id', decodeCursor(input.cursor)))
     .orderBy('letter.createdAt', 'desc')
     .orderBy('letter.id', 'desc')
